@@ -1,0 +1,84 @@
+import * as v from "valibot";
+import { ADJUSTMENTS } from "../edit/adjustments";
+import { EXPORT_FORMATS, PROXY_SIZES, QUALITY_RANGE } from "./options";
+
+// A field added after format version 1 is optional with a default, so earlier data opens unchanged.
+
+const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
+const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+const dimensionSchema = v.pipe(countSchema, v.minValue(1));
+const rgbSchema = v.tuple([v.number(), v.number(), v.number()]);
+// Relative to the document directory, whose absolute path changes when iOS updates the app.
+const relativePathSchema = v.pipe(v.string(), v.regex(/^([\w-]+\/)+[\w-]+\.\w+$/));
+const exportFormatSchema = v.picklist(EXPORT_FORMATS.map((format) => format.value));
+
+function createRangeSchema({ min, max, step }) {
+  const schema = v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+  return Number.isInteger(step) ? v.pipe(schema, v.integer()) : schema;
+}
+
+const editValueEntries = {
+  lutId: v.nullable(idSchema),
+  ...Object.fromEntries(ADJUSTMENTS.map((range) => [range.key, createRangeSchema(range)])),
+};
+
+export const lutSchema = v.object({
+  id: idSchema,
+  name: v.string(),
+  kind: v.picklist(["1D", "3D"]),
+  size: dimensionSchema,
+  domainMin: rgbSchema,
+  domainMax: rgbSchema,
+  filePath: relativePathSchema,
+  isBuiltIn: v.boolean(),
+  importedAt: timestampSchema,
+  sortIndex: countSchema,
+});
+
+export const photoSchema = v.object({
+  id: idSchema,
+  fileName: v.string(),
+  sourceUri: v.string(),
+  localCopyPath: relativePathSchema,
+  proxyPath: relativePathSchema,
+  // Upright dimensions, after `orientation` is applied.
+  width: dimensionSchema,
+  height: dimensionSchema,
+  orientation: createRangeSchema({ min: 1, max: 8, step: 1 }),
+  format: v.picklist(["jpeg", "heic", "raw-preview", "png"]),
+  // True for a camera JPEG that declares Adobe RGB by its R03 tag and has no ICC profile.
+  assumeAdobeRgb: v.boolean(),
+  addedAt: timestampSchema,
+  settingsId: idSchema,
+  selected: v.boolean(),
+  exportState: v.picklist(["none", "queued", "exporting", "done", "failed"]),
+  lastError: v.nullable(v.string()),
+});
+
+export const editSettingsSchema = v.object({
+  id: idSchema,
+  ...editValueEntries,
+  updatedAt: timestampSchema,
+});
+
+export const exportJobSchema = v.object({
+  id: idSchema,
+  photoIds: v.array(idSchema),
+  format: exportFormatSchema,
+  quality: createRangeSchema(QUALITY_RANGE),
+  saveToAlbum: v.boolean(),
+  status: v.picklist(["pending", "running", "cancelled", "finished"]),
+  done: countSchema,
+  failed: countSchema,
+  startedAt: timestampSchema,
+});
+
+export const preferencesSchema = v.object({
+  id: idSchema,
+  defaultFormat: exportFormatSchema,
+  defaultQuality: createRangeSchema(QUALITY_RANGE),
+  albumDefault: v.boolean(),
+  proxySize: v.picklist(PROXY_SIZES),
+  starterSeeded: v.boolean(),
+});
