@@ -1,0 +1,30 @@
+import { createTimeSlicer } from "../async/createTimeSlicer";
+import { createCubeParser } from "./createCubeParser";
+import { CubeError } from "./CubeError";
+
+export const MAX_CUBE_MEGABYTES = 64;
+export const MAX_CUBE_BYTE_COUNT = MAX_CUBE_MEGABYTES * 1024 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
+const MAX_ASCII_BYTE = 0x7f;
+
+/** Like decodeCube for the file at `uri`, without blocking the interface or holding the whole text. */
+export async function readCubeFile(fileSystem, uri) {
+  const reader = await fileSystem.openReader(uri);
+  try {
+    if (reader.size > MAX_CUBE_BYTE_COUNT) {
+      throw new CubeError(`the file is larger than the ${MAX_CUBE_MEGABYTES} MB limit`);
+    }
+    const parser = createCubeParser();
+    const decoder = new TextDecoder();
+    const yieldWhenDue = createTimeSlicer();
+    for (let offset = 0; offset < reader.size; offset += CHUNK_LENGTH) {
+      const bytes = await reader.read(offset, CHUNK_LENGTH);
+      // Expo's decoder is much slower in stream mode, which only a split character needs.
+      parser.push(decoder.decode(bytes, { stream: bytes[bytes.length - 1] > MAX_ASCII_BYTE }));
+      await yieldWhenDue();
+    }
+    return parser.finish();
+  } finally {
+    await reader.close();
+  }
+}
