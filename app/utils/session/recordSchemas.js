@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { DEFAULT_INPUT_SPACE_KEY, INPUT_SPACES } from "../color/inputSpaces";
 import { ADJUSTMENTS } from "../edit/adjustments";
 import { EXPORT_FORMATS, PROXY_SIZES, QUALITY_RANGE } from "./options";
 
@@ -11,6 +12,7 @@ const dimensionSchema = v.pipe(countSchema, v.minValue(1));
 const rgbSchema = v.tuple([v.number(), v.number(), v.number()]);
 // Relative to the document directory, whose absolute path changes when iOS updates the app.
 const relativePathSchema = v.pipe(v.string(), v.regex(/^([\w-]+\/)+[\w-]+\.\w+$/));
+const inputSpaceSchema = v.picklist(INPUT_SPACES.map((inputSpace) => inputSpace.key));
 const exportFormatSchema = v.picklist(EXPORT_FORMATS.map((format) => format.value));
 
 function createRangeSchema({ min, max, step }) {
@@ -34,6 +36,8 @@ export const lutSchema = v.object({
   isBuiltIn: v.boolean(),
   importedAt: timestampSchema,
   sortIndex: countSchema,
+  // The space to which a photo is converted before this LUT.
+  inputSpace: v.optional(inputSpaceSchema, DEFAULT_INPUT_SPACE_KEY),
 });
 
 export const photoSchema = v.object({
