@@ -5,9 +5,13 @@ export const colors = {
   surfaceHighest: "#232323",
   border: "#252525",
   borderStrong: "#444444",
+  // Translucent, so that a card is one step lighter than a screen and than a sheet.
+  card: "rgba(255, 255, 255, 0.055)",
+  divider: "rgba(255, 255, 255, 0.08)",
   transparent: "transparent",
   backdrop: "rgba(0, 0, 0, 0.66)",
   overlay: "rgba(8, 8, 8, 0.72)",
+  overlayLight: "rgba(0, 0, 0, 0.28)",
   overlayBorder: "rgba(255, 255, 255, 0.18)",
 
   accent: "#ffaa00",
