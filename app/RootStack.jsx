@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import GalleryScreen from "./components/gallery/GalleryScreen";
+import PreferencesScreen from "./components/preferences/PreferencesScreen";
+import { colors } from "./theme";
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.border,
+  },
+};
+
+export default function RootStack() {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Gallery" component={GalleryScreen} />
+        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

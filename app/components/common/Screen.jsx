@@ -1,0 +1,19 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { useRuntime } from "../../hooks/useRuntime";
+import styles from "./Screen.styles";
+
+/**
+ * A screen's content, clear of the status bar and hidden from screen readers while a sheet is
+ * open. Render sheets after it, as siblings. Its last child must clear the home indicator.
+ */
+export default function Screen({ children }) {
+  const insets = useSafeAreaInsets();
+  const isCovered = useStore(useRuntime().sheets.store, (state) => state.openCount > 0);
+  return (
+    <View aria-hidden={isCovered} style={[styles.screen, { paddingTop: insets.top }]}>
+      {children}
+    </View>
+  );
+}

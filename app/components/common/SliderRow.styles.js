@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { sizes, spacing } from "../../theme";
+
+/** Of the invisible native thumb. Its center stops half this distance from each end of the slider. */
+export const THUMB_SIZE = 32;
+export const COLUMN_WIDTHS = { label: 84, value: 62 };
+export const SECTION_COLUMN_WIDTHS = { label: 64, value: sizes.touchTarget };
+
+export default StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  track: { flex: 1, marginHorizontal: -spacing.sm },
+  ruler: { position: "absolute", top: 0, right: THUMB_SIZE / 2, bottom: 0, left: THUMB_SIZE / 2 },
+  slider: { height: sizes.touchTarget },
+  valueButton: { height: sizes.touchTarget, alignItems: "flex-end", justifyContent: "center" },
+});

@@ -1,0 +1,18 @@
+import { EXPORT_FORMATS } from "../../utils/session/options";
+import SegmentedRow from "../common/SegmentedRow";
+
+export default function FormatRow({ format, isHeicSupported, onChange }) {
+  const options = EXPORT_FORMATS.map((option) => ({
+    ...option,
+    isDisabled: option.value === "heic" && !isHeicSupported,
+  }));
+  return (
+    <SegmentedRow
+      label="Format"
+      description={isHeicSupported ? null : "This phone can’t create HEIC files."}
+      options={options}
+      value={isHeicSupported ? format : "jpeg"}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from "react-native";
+import AppText from "../common/AppText";
+import styles from "./TitleBar.styles";
+
+/** The gallery's header layout: titles on the left, and `children` on the right. */
+export default function TitleBar({ title, subtitle, children }) {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="header" numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" color="textTertiary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

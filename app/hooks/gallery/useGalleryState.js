@@ -1,0 +1,6 @@
+import { useStore } from "zustand";
+import { useRuntime } from "../useRuntime";
+
+export function useGalleryState(selector) {
+  return useStore(useRuntime().gallery.store, selector);
+}

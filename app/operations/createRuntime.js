@@ -1,0 +1,29 @@
+import { createStore } from "zustand/vanilla";
+import { createRenderer } from "../rendering/createRenderer";
+import { createDatabase } from "../storage/createDatabase";
+import { createExportState } from "./export/createExportState";
+import { createMessageQueue } from "./messages/createMessageQueue";
+import { createWriteFailureReporter } from "./messages/createWriteFailureReporter";
+import { createGalleryState } from "./photos/createGalleryState";
+import { createThumbnailCache } from "./thumbnails/createThumbnailCache";
+
+/** Creates everything that lives as long as the app. It is the first parameter of each operation. */
+export function createRuntime(services) {
+  const messages = createMessageQueue();
+  const database = createDatabase(
+    services,
+    createWriteFailureReporter({ messages, saveCollection: (name) => database[name].save() }),
+  );
+  const renderer = createRenderer(services);
+
+  return {
+    services,
+    messages,
+    database,
+    renderer,
+    thumbnails: createThumbnailCache({ services, renderer }),
+    sheets: { store: createStore(() => ({ openCount: 0 })) },
+    gallery: createGalleryState(),
+    exporting: createExportState(),
+  };
+}

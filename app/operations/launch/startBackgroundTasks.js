@@ -1,0 +1,26 @@
+import { importPendingPhotos } from "../photos/pickPhotos";
+import { receiveSharedPhotos } from "../photos/receiveSharedPhotos";
+import { refreshProxies } from "../photos/refreshProxies";
+
+/** Starts the work that follows launch and each return to the foreground. Returns its clean-up. */
+export function startBackgroundTasks(runtime) {
+  const { system, shareIntent, mediaLibrary } = runtime.services;
+
+  async function handleForeground() {
+    receiveSharedPhotos(runtime);
+    runtime.gallery.store.setState({ isAccessDenied: await mediaLibrary.isAccessDenied() });
+  }
+
+  refreshProxies(runtime);
+  importPendingPhotos(runtime);
+  handleForeground();
+
+  const unsubscribeFromShares = shareIntent.subscribe(() => receiveSharedPhotos(runtime));
+  const unsubscribeFromForeground = system.subscribeToForeground((isForeground) => {
+    if (isForeground) handleForeground();
+  });
+  return function stopBackgroundTasks() {
+    unsubscribeFromShares();
+    unsubscribeFromForeground();
+  };
+}

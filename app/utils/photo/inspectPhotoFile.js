@@ -1,0 +1,26 @@
+import { CodedError } from "../CodedError";
+import { detectPhotoFormat } from "./detectPhotoFormat";
+import { readPhotoTags } from "./readPhotoTags";
+
+/** Enough for the EXIF and ICC segments of a JPEG. */
+const HEADER_LENGTH = 256 * 1024;
+
+/** Reads what import needs to know about the photo at `uri` before it is decoded. */
+export async function inspectPhotoFile(fileSystem, { uri, name }) {
+  const reader = await fileSystem.openReader(uri);
+  const header = await reader.read(0, HEADER_LENGTH).finally(() => reader.close());
+
+  const fileType = detectPhotoFormat(header, name);
+  if (fileType === null)
+    throw new CodedError("ERR_PHOTO_FORMAT", `Unsupported file signature at uri ${uri}`);
+
+  const { exif, icc } = readPhotoTags(header);
+  const orientation = exif?.Orientation?.value;
+  return {
+    ...fileType,
+    orientation:
+      Number.isInteger(orientation) && orientation >= 1 && orientation <= 8 ? orientation : 1,
+    assumeAdobeRgb:
+      fileType.format === "jpeg" && !icc && exif?.InteroperabilityIndex?.description === "R03",
+  };
+}
