@@ -1,0 +1,26 @@
+/** Scales `size` to whole pixels by the smallest of `scales`, and never enlarges it. */
+export function reduceSize({ width, height }, ...scales) {
+  const scale = Math.min(1, ...scales);
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Returns the largest scale at which `size` fits in `bounds`. */
+export function getFitScale(size, bounds) {
+  return Math.min(bounds.width / size.width, bounds.height / size.height);
+}
+
+/** Returns the rectangle of `size` when it is letterboxed in `bounds`. */
+export function getFitRect(size, bounds) {
+  const scale = getFitScale(size, bounds);
+  const width = size.width * scale;
+  const height = size.height * scale;
+  return { x: (bounds.width - width) / 2, y: (bounds.height - height) / 2, width, height };
+}
+
+/** Returns the side of the square of equal area. Blur radii follow it, so they suit a panorama. */
+export function getMeanEdge({ width, height }) {
+  return Math.sqrt(width * height);
+}
