@@ -7,6 +7,8 @@ export const LOGO_CANVAS_SIZE = 1024;
 const PAPER = [-262, -322, 262, 322];
 const PAPER_RADIUS = 20;
 const PICTURE = [-228, -288, 228, 288];
+/** Ends under the border, which hides the fringe of the overlapping anti-aliased edges. */
+const PICTURE_BLEED = [-240, -300, 240, 300];
 const PICTURE_RADIUS = 3;
 const HORIZON_Y = 84;
 const SUN_RADIUS = 104;
@@ -49,8 +51,10 @@ function createPainter(CanvasKit, canvas) {
       const bounds = [-radius, HORIZON_Y - radius, radius, HORIZON_Y + radius];
       withPaint(style, (paint) => canvas.drawArc(bounds, 180, 180, true, paint));
     },
-    clipRect(bounds, radius) {
-      canvas.clipRRect(toRoundedRect(bounds, radius), CanvasKit.ClipOp.Intersect, true);
+    fillBorder() {
+      const outer = toRoundedRect(PAPER, PAPER_RADIUS);
+      const inner = toRoundedRect(PICTURE, PICTURE_RADIUS);
+      withPaint({}, (paint) => canvas.drawDRRect(outer, inner, paint));
     },
   };
 }
@@ -67,27 +71,28 @@ function drawReflections(painter, colors) {
 export function drawColorLogo(CanvasKit, canvas, halo) {
   const painter = createPainter(CanvasKit, canvas);
   if (halo) painter.fillRect(PAPER, PAPER_RADIUS, halo);
-  painter.fillRect(PAPER, PAPER_RADIUS, { color: COLORS.paper });
-  painter.clipRect(PICTURE, PICTURE_RADIUS);
+  canvas.save();
+  canvas.clipRect(PICTURE_BLEED, CanvasKit.ClipOp.Intersect, false);
   for (let index = COLORS.sky.length - 1; index >= 0; index--) {
     painter.fillSemicircle(SUN_RADIUS + SKY_STEP * (index + 1), { color: COLORS.sky[index] });
   }
   painter.fillSemicircle(SUN_RADIUS, { color: COLORS.sun });
   const [left, , right, bottom] = PAPER;
-  // The overlap keeps the paper from showing through the anti-aliased horizon.
+  // The overlap keeps the background from showing through the anti-aliased horizon.
   painter.fillRect([left, HORIZON_Y - 3, right, bottom], 0, { color: COLORS.water });
   drawReflections(painter, COLORS.reflections);
+  canvas.restore();
+  painter.fillBorder();
 }
 
 /** The logo as a silhouette, for launchers that use only the alpha channel. */
 export function drawMonochromeLogo(CanvasKit, canvas) {
   const painter = createPainter(CanvasKit, canvas);
-  painter.fillRect(PAPER, PAPER_RADIUS, {});
-  painter.fillRect(PICTURE, PICTURE_RADIUS, { isErasing: true });
+  painter.fillBorder();
   painter.fillSemicircle(SUN_RADIUS + SKY_STEP, {});
   painter.fillSemicircle(SUN_RADIUS + SKY_STEP / 2 + 6, { isErasing: true });
   painter.fillSemicircle(SUN_RADIUS, {});
-  const [left, , right] = PICTURE;
-  painter.fillRect([left, HORIZON_Y - 3, right, HORIZON_Y + 3], 0, { isErasing: true });
+  const halfWidth = SUN_RADIUS + SKY_STEP + 3;
+  painter.fillRect([-halfWidth, HORIZON_Y - 3, halfWidth, HORIZON_Y + 3], 0, { isErasing: true });
   drawReflections(painter);
 }
