@@ -1,0 +1,15 @@
+import { renderScene } from "../samples/renderScene";
+import { decodePhoto } from "./decodePhoto";
+import { encodeJpeg } from "./encodeJpeg";
+
+const TASKS = { decodePhoto, encodeJpeg, renderScene };
+
+self.onmessage = async ({ data: { taskName, options }, ports: [replyPort] }) => {
+  try {
+    replyPort.postMessage({ result: await TASKS[taskName](options) });
+  } catch ({ code, message }) {
+    replyPort.postMessage({ error: { code, message } });
+  }
+};
+
+self.postMessage("ready");
