@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
@@ -15,6 +16,7 @@ export async function launchApp() {
   applyTextScale();
   await Promise.all([
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+    Ionicons.loadFont(),
     registerFileServiceWorker(),
     startCodecWorker().then(runLaunchActions),
   ]);

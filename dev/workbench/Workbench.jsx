@@ -7,10 +7,12 @@ import { CONTROL_SECTIONS } from "./controlSections";
 import "./Workbench.css";
 
 const FRAME_MARGIN = 56;
+// Every path serves the same page, and browsers refuse to nest a page inside its own URL.
+const FRAME_PATH = "/phone";
 
-/** Browsers refuse to nest a page inside a page with the same URL. */
-function createFrameUrl(appUrl) {
-  return `/index.html${new URL(appUrl).search}`;
+function createFrameUrl(launchActions) {
+  const conditions = Object.fromEntries(new URLSearchParams(location.search));
+  return `${FRAME_PATH}?${new URLSearchParams({ ...conditions, ...launchActions })}`;
 }
 
 /** Copies the frame's conditions to the address bar, so that a reload keeps them. */
@@ -21,13 +23,12 @@ function mirrorFrameUrl(frameWindow) {
 }
 
 function relaunchFrame(frameWindow, launchActions) {
-  const url = new URL(frameWindow.location.href);
-  Object.entries(launchActions).forEach(([name, value]) => url.searchParams.set(name, value));
-  frameWindow.location.replace(url);
+  frameWindow.location.replace(createFrameUrl(launchActions));
 }
 
 /** The app in a phone-sized frame, beside the controls of the simulated phone. */
-export default function Workbench({ appUrl }) {
+export default function Workbench() {
+  const [initialFrameUrl] = useState(createFrameUrl);
   const frameRef = useRef(null);
   const [conditions, setConditions] = useState(getConditions);
   const windowHeight = useWindowDimensions().height;
@@ -52,7 +53,7 @@ export default function Workbench({ appUrl }) {
         <iframe
           ref={frameRef}
           title="Printlight"
-          src={createFrameUrl(appUrl)}
+          src={initialFrameUrl}
           style={{ width, height, scale: Math.min(1, windowHeight / (height + FRAME_MARGIN)) }}
           data-background={conditions.background}
           onLoad={(event) => mirrorFrameUrl(event.target.contentWindow)}
@@ -60,7 +61,7 @@ export default function Workbench({ appUrl }) {
       </main>
       <aside>
         <h1>Printlight</h1>
-        <p>Development preview. Exports are saved to your downloads.</p>
+        <p>Development preview. Exports go to Downloads.</p>
         {CONTROL_SECTIONS.map(({ title, controls }) => (
           <section key={title}>
             <h2>{title}</h2>

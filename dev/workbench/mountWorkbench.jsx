@@ -2,5 +2,5 @@ import { createRoot } from "react-dom/client";
 import Workbench from "./Workbench";
 
 export function mountWorkbench() {
-  createRoot(document.getElementById("root")).render(<Workbench appUrl={location.href} />);
+  createRoot(document.getElementById("root")).render(<Workbench />);
 }

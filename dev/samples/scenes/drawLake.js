@@ -17,19 +17,19 @@ const PEAKS = [
   { x: 170, y: 300 },
   { x: 1010, y: 230 },
   { x: 440, y: 260 },
-  { x: 720, y: 140 },
+  { x: 720, y: 110 },
 ];
 const TREE_COLORS = ["#12332c", "#1b4434", "#0d2824", "#2c5638", "#12332c", "#d9992b", "#b9721f"];
 
 function drawPeak(context, random, peak) {
-  const noise = createRidge(random, { y: 0, amplitude: 60, roughness: 0.64 });
-  const outline = noise.map(([x, y]) => [x, peak.y + y + Math.abs(x - peak.x) ** 0.9 * 1.4]);
+  const noise = createRidge(random, { y: 0, amplitude: 36, roughness: 0.7 });
+  const outline = noise.map(([x, y]) => [x, peak.y + y + Math.abs(x - peak.x) ** 0.9 * 1.7]);
   const litColors = ["#fffaf0", "#f4e6da", "#a39c9e", "#64808c", "#6f9aa4"];
   fillBelow(context, outline, createVerticalGradient(context, peak.y, HORIZON, litColors));
 
   const rightSlope = outline.filter(([x]) => x >= peak.x);
   const [summitX, summitY] = rightSlope[0];
-  const offsets = createRidge(random, { y: 0, amplitude: 90, roughness: 0.62 });
+  const offsets = createRidge(random, { y: 0, amplitude: 80, roughness: 0.52 });
   const spine = offsets.map(([depth, x]) => [summitX + x - offsets[0][1], summitY + depth / 3]);
   const shadeColors = ["#9db8dc", "#6f8db6", "#3f5f86", "#3c6480", "#5c8c9c"];
   const shade = createVerticalGradient(context, peak.y, HORIZON, shadeColors);

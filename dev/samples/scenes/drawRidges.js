@@ -23,8 +23,6 @@ export function drawRidges(context, random) {
   fillBand(context, 0, 620, ["#44608f", "#a592ac", "#f6b596", "#ffd9a0", "#ffe6b8"]);
   drawClouds(context, random, { top: 70, bottom: 300, count: 9, color: "#ffc9ae" });
   drawGlow(context, { ...sun, radius: 560 }, "#ffe3a8");
-  fillEllipse(context, { ...sun, radius: 34 }, "#fffdf4");
-  drawGlow(context, { ...sun, radius: 150 }, "#ffffff");
 
   for (const { y, colors, treeHeight } of LAYERS) {
     const ridge = createRidge(random, { y, amplitude: 110, roughness: treeHeight ? 0.42 : 0.52 });
@@ -41,4 +39,6 @@ export function drawRidges(context, random) {
     }
   }
   drawGlow(context, { ...sun, radius: 900, opacity: 0.25 }, "#ffb070");
+  fillEllipse(context, { ...sun, radius: 34 }, "#fffdf4");
+  drawGlow(context, { ...sun, radius: 110 }, "#ffffff");
 }

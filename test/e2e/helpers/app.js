@@ -25,6 +25,13 @@ async function restartApp(page) {
   await waitForLaunch(page);
 }
 
+/** Disconnects the page once it has the assets that a phone holds in the app bundle. */
+async function enableAirplaneMode(page) {
+  await page.getByRole("button").first().waitFor();
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.context().setOffline(true);
+}
+
 /** Returns `(page, ...args)` → the result of that method of `window.printlightDev`. */
 function bindDevMethod(methodName) {
   return (page, ...args) =>
@@ -55,6 +62,7 @@ async function readSavedFile(page, { uri }) {
 
 module.exports = {
   clearCalls,
+  enableAirplaneMode,
   failCalls,
   getCalls,
   listSavedFiles,

@@ -1,3 +1,6 @@
+const { ADJUSTMENTS } = require("../../../app/utils/edit/adjustments");
+const { QUALITY_RANGE } = require("../../../app/utils/session/options");
+
 // A `target` is a locator, which stands for its center, or { x, y } in page coordinates.
 
 const MOVE_STEP_COUNT = 10;
@@ -66,17 +69,10 @@ async function pinchTouch(page, target, { scale, startDistance = 80, stepCount }
   await moveFingers(page, getPoints, stepCount);
 }
 
-/** Drags the slider named `name` to `value`. `range` ({ min, max }) defaults to its ARIA range. */
-async function setSlider(page, name, value, range) {
-  const slider = page.getByRole("slider", { name, exact: true }).last();
-  const { min, max } =
-    range ??
-    (await slider.evaluate((element) => ({
-      min: Number(element.ariaValueMin),
-      max: Number(element.ariaValueMax),
-    })));
-  if (min === max) throw new Error(`Slider "${name}" has no ARIA range; pass range`);
-
+/** Drags the slider whose label is `label` to `value`. */
+async function setSlider(page, label, value) {
+  const slider = page.getByRole("slider", { name: label, exact: true }).last();
+  const { min, max } = ADJUSTMENTS.find((range) => range.label === label) ?? QUALITY_RANGE;
   const { width } = await getStableBox(slider);
   const deltaX = ((value - min) / (max - min) - 0.5) * (width - SLIDER_THUMB_SIZE);
   await dragTouch(page, slider, { deltaX, stepCount: 3 });
