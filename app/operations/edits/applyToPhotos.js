@@ -2,7 +2,7 @@ import { formatCount } from "../../utils/text/formatCount";
 import { saveEditValues } from "./saveEditValues";
 
 /** Saves `valuesByPhotoId` in one write and confirms it, with an Undo that restores those keys. */
-export function applyToPhotos(runtime, valuesByPhotoId) {
+export async function applyToPhotos(runtime, valuesByPhotoId) {
   const { photos, editSettings } = runtime.database;
   const nextValues = {};
   const previousValues = {};
@@ -15,9 +15,9 @@ export function applyToPhotos(runtime, valuesByPhotoId) {
     );
   }
 
+  await saveEditValues(runtime, nextValues);
   const photoCount = Object.keys(nextValues).length;
   runtime.messages.showConfirmation(`Applied to ${formatCount(photoCount, "photo")}`, {
     onUndo: () => saveEditValues(runtime, previousValues),
   });
-  return saveEditValues(runtime, nextValues);
 }
