@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from "expo-splash-screen";
 import * as photoCodec from "../../modules/photo-codec";
 import { excludeFromBackup, shareFiles } from "../../modules/platform-files";
 import * as bundledAssets from "./bundledAssets";
@@ -21,10 +22,11 @@ function deletePackageCaches() {
 }
 
 /**
- * Creates everything that the app needs from the phone. Call it once, at launch.
- * Files are named by URI strings throughout.
+ * Creates everything that the app needs from the phone. Call it once, before the first render: it
+ * holds the splash screen until `system.hideSplashScreen`. Files are named by URI strings.
  */
 export function createDeviceServices() {
+  preventAutoHideAsync();
   deletePackageCaches();
   return {
     bundledAssets,
