@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
+const hermesRestrictions = require("./scripts/hermesRestrictions");
 
 const TEST_FILES = ["**/*.test.{js,jsx}"];
 const SHIPPED_FILES = ["index.js", "app/**/*.{js,jsx}", "modules/**/*.js"];
@@ -93,6 +94,7 @@ module.exports = defineConfig([
       "no-restricted-globals": [
         "error",
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+        ...hermesRestrictions.globals,
       ],
       "no-restricted-imports": [
         "error",
@@ -104,8 +106,14 @@ module.exports = defineConfig([
           property,
           message: NETWORK_MESSAGE,
         })),
+        ...hermesRestrictions.properties,
       ],
-      "no-restricted-syntax": ["error", webBranchSyntax, colorLiteralSyntax],
+      "no-restricted-syntax": [
+        "error",
+        ...hermesRestrictions.syntax,
+        webBranchSyntax,
+        colorLiteralSyntax,
+      ],
     },
   },
   {
