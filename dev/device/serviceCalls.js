@@ -55,18 +55,18 @@ function interceptCall(method, args, invoke) {
   return suspension.promise.then(() => invokeUnlessFailing(method, invoke));
 }
 
-function createServiceProxy(serviceName, service) {
-  return new Proxy(service, {
-    get(target, key) {
-      if (typeof target[key] !== "function") return target[key];
-      return (...args) => interceptCall(`${serviceName}.${key}`, args, () => target[key](...args));
-    },
-  });
+function interceptService(serviceName, service) {
+  const methodNames = Object.keys(service).filter((key) => typeof service[key] === "function");
+  const methods = methodNames.map((name) => [
+    name,
+    (...args) => interceptCall(`${serviceName}.${name}`, args, () => service[name](...args)),
+  ]);
+  return { ...service, ...Object.fromEntries(methods) };
 }
 
 /** Returns `services` with every call recorded and subject to `failCalls` and `suspendCalls`. */
 export function interceptCalls(services) {
   return Object.fromEntries(
-    Object.entries(services).map(([name, service]) => [name, createServiceProxy(name, service)]),
+    Object.entries(services).map(([name, service]) => [name, interceptService(name, service)]),
   );
 }
