@@ -4,24 +4,24 @@ import { writeFileSync } from "node:fs";
 const OUTPUT_URL = new URL("../assets/luts/daylight-print.cube", import.meta.url);
 const LUT_SIZE = 33;
 
-/** The print's tone curve, on sRGB-encoded values. */
-const CURVE = { pivot: 0.4, contrast: 1.3, black: 0.022, white: 0.985 };
+/** Bézier control values of the print's tone curve, on sRGB-encoded values. */
+const TONE_CURVE = [0.035, 0.075, 0.24, 0.56, 0.8, 0.875, 0.965];
 
 /** Changes around an Oklab hue in degrees. They scale with chroma, so that greys stay smooth. */
 const HUE_BANDS = [
-  { name: "red", hue: 25, width: 18, hueShift: 3, chromaGain: 1.02, lightnessShift: -0.025 },
-  { name: "skin", hue: 58, width: 22, hueShift: 0, chromaGain: 0.86, lightnessShift: 0.012 },
-  { name: "yellow", hue: 102, width: 20, hueShift: -7, chromaGain: 0.98, lightnessShift: -0.01 },
-  { name: "green", hue: 142, width: 26, hueShift: 7, chromaGain: 0.8, lightnessShift: -0.035 },
-  { name: "blue", hue: 255, width: 42, hueShift: -15, chromaGain: 0.9, lightnessShift: -0.03 },
+  { name: "red", hue: 25, width: 18, hueShift: 1, chromaGain: 0.98, lightnessShift: -0.025 },
+  { name: "skin", hue: 58, width: 22, hueShift: -3, chromaGain: 0.82, lightnessShift: 0.004 },
+  { name: "yellow", hue: 102, width: 20, hueShift: -9, chromaGain: 0.88, lightnessShift: -0.01 },
+  { name: "green", hue: 142, width: 26, hueShift: 8, chromaGain: 0.72, lightnessShift: -0.035 },
+  { name: "blue", hue: 255, width: 42, hueShift: -17, chromaGain: 0.86, lightnessShift: -0.03 },
   { name: "magenta", hue: 330, width: 30, hueShift: 6, chromaGain: 0.85, lightnessShift: -0.02 },
 ];
 const FULL_EFFECT_CHROMA = 0.09;
 
 /** Oklab offsets around a lightness. */
 const TONE_BANDS = [
-  { name: "cool shadows", lightness: 0.27, width: 0.17, a: -0.006, b: -0.008 },
-  { name: "warm highlights", lightness: 0.82, width: 0.2, a: 0.003, b: 0.017 },
+  { name: "cool shadows", lightness: 0.25, width: 0.2, a: -0.008, b: -0.01 },
+  { name: "warm highlights", lightness: 0.84, width: 0.24, a: 0.004, b: 0.022 },
 ];
 
 // Oklab matrices, as published by Björn Ottosson.
@@ -64,12 +64,13 @@ function convertFromOklab(lab) {
   return transformVector(LMS_TO_RGB, lms).map(clampUnit).map(encodeSrgb);
 }
 
-/** An S-curve through 0, `pivot` and 1 whose slope at `pivot` is `contrast`. */
+/** Evaluates the curve by de Casteljau's algorithm. */
 function applyToneCurve(value) {
-  const { pivot, contrast } = CURVE;
-  const toe = pivot * (value / pivot) ** contrast;
-  const shoulder = (1 - pivot) * ((1 - value) / (1 - pivot)) ** contrast;
-  return toe / (toe + shoulder);
+  let points = TONE_CURVE;
+  while (points.length > 1) {
+    points = points.slice(1).map((point, index) => points[index] * (1 - value) + point * value);
+  }
+  return points[0];
 }
 
 function applyHueBands([lightness, a, b]) {
@@ -97,7 +98,7 @@ function applyToneBands(lab) {
 
 function gradeColor(rgb) {
   const lab = applyToneBands(applyHueBands(convertToOklab(rgb.map(applyToneCurve))));
-  return convertFromOklab(lab).map((value) => CURVE.black + (CURVE.white - CURVE.black) * value);
+  return convertFromOklab(lab);
 }
 
 const rows = Array.from({ length: LUT_SIZE ** 3 }, (_, rowIndex) => {

@@ -1,52 +1,50 @@
 import { ImageFormat } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
-import { createResourceCache } from "../utils/cache/createResourceCache";
-import { getFitScale, reduceSize } from "../utils/geometry/sizes";
-import { createGlowMap } from "./createGlowMap";
+import { isEdited } from "../utils/edit/editValues";
+import { getFitScale, getLongEdge, reduceSize } from "../utils/geometry/sizes";
+import { assertNotAborted } from "./assertNotAborted";
+import { createFilmMaps } from "./createFilmMaps";
 import { createLutTextureStore } from "./createLutTextureStore";
+import { createPhotoLoader } from "./createPhotoLoader";
 import { createRenderTarget } from "./createRenderTarget";
-import { createSampleScene } from "./createSampleScene";
 import { drawEditedPhoto } from "./drawEditedPhoto";
-import { createRasterImage, decodeImage, drawIntoRect, getImageRect, SAMPLING } from "./images";
+import {
+  createRasterImage,
+  drawIntoRect,
+  getImageRect,
+  MAX_TEXTURE_SIZE,
+  SAMPLING,
+} from "./images";
+import { recordPreview } from "./recordPreview";
 import { renderBitmapTiles } from "./renderBitmapTiles";
 import { withDisposal } from "./withDisposal";
 
-// 4096 is the smallest texture limit among supported phones, and JavaScript cannot query the limit.
-const TILE_TARGET_SIZE = { width: 4096, height: 1024 };
-const SCRATCH_TARGET_SIZE = { width: 1024, height: 1024 };
-// The editor's photo and its two neighbors.
-const MAX_LOADED_PROXY_COUNT = 3;
+// 8 MB. An export holds two strips and two tiles of at most this size.
+export const TILE_SIZE = { width: MAX_TEXTURE_SIZE, height: 512 };
+const SCRATCH_SIZE = { width: 1536, height: 1536 };
 const THUMBNAIL_QUALITY = 88;
 
 /**
  * Owns the Skia surfaces and image caches. In every method `lut` is a Lut record or null, and a
  * LUT whose file cannot be read rejects with code ERR_LUT_UNREADABLE.
  */
-export function createRenderer({ fileSystem }) {
-  const scratchTarget = createRenderTarget(SCRATCH_TARGET_SIZE);
-  const tileTarget = createRenderTarget(TILE_TARGET_SIZE);
-  const lockTileTarget = pLimit(1);
-  const proxies = createResourceCache(MAX_LOADED_PROXY_COUNT);
+export function createRenderer(services) {
+  const { fileSystem } = services;
+  const scratchTarget = createRenderTarget(SCRATCH_SIZE);
+  const overviewTarget = createRenderTarget(SCRATCH_SIZE);
+  const tileTarget = createRenderTarget(TILE_SIZE);
+  const lockOverviewTarget = pLimit(1);
+  const { withProxy, loadOriginal } = createPhotoLoader(services, scratchTarget);
   const { writeLutTexture, deleteLutTexture, withLutTexture } = createLutTextureStore(fileSystem);
-
-  async function loadProxy(photo) {
-    if (photo === null) return createSampleScene(scratchTarget);
-    return decodeImage(await fileSystem.readBytes(fileSystem.getDocumentUri(photo.proxyPath)));
-  }
-
-  function withProxy(photo, callback) {
-    return proxies.withResource(photo?.proxyPath ?? "sample", () => loadProxy(photo), callback);
-  }
 
   function renderReduced(edit, getScale) {
     const imageRect = getImageRect(edit.image);
-    const fitScale = getFitScale(imageRect, SCRATCH_TARGET_SIZE);
-    const size = reduceSize(imageRect, getScale(imageRect), fitScale);
+    const size = reduceSize(imageRect, getScale(imageRect), getFitScale(imageRect, SCRATCH_SIZE));
     withDisposal((track) => {
-      const glowMap = track(createGlowMap(scratchTarget, edit));
+      const filmMaps = createFilmMaps(scratchTarget, edit, track);
       scratchTarget.draw(size, (canvas) =>
         drawIntoRect(canvas, edit.image, size, () =>
-          drawEditedPhoto(canvas, { ...edit, glowMap, sampling: SAMPLING.mipmapped }),
+          drawEditedPhoto(canvas, { ...edit, ...filmMaps, sampling: SAMPLING.mipmapped }),
         ),
       );
     });
@@ -62,10 +60,11 @@ export function createRenderer({ fileSystem }) {
   return {
     writeLutTexture,
     deleteLutTexture,
+    loadOriginal,
 
     /** Resolves to the edited proxy as RGBA `{ pixels, width, height }`, within `maxSize`. */
     readProxyPixels: ({ maxSize, ...edit }) =>
-      renderProxy(edit, ({ width, height }) => maxSize / Math.max(width, height)),
+      renderProxy(edit, (size) => maxSize / getLongEdge(size)),
 
     /** Resolves to the edited proxy as JPEG bytes. A null `photo` renders the sample scene. */
     async renderThumbnail({ shortEdge, ...edit }) {
@@ -76,12 +75,23 @@ export function createRenderer({ fileSystem }) {
       );
     },
 
-    /** Renders BMP to BMP at full size. Rejects with code ERR_ABORTED once `signal` is aborted. */
-    renderBitmapFile({ inputUri, outputUri, values, lut, signal, maxTileSize = TILE_TARGET_SIZE }) {
-      const job = { inputUri, outputUri, values, signal, maxTileSize };
-      return lockTileTarget(() =>
+    /** Resolves to the picture of `recordPreview`, drawn from the proxy while `image` is null. */
+    renderPreview({ lut, ...preview }) {
+      const record = (image) =>
         withLutTexture(lut, (lutTexture) =>
-          renderBitmapTiles({ ...job, lutTexture, fileSystem, tileTarget, scratchTarget }),
+          recordPreview(scratchTarget, { ...preview, image, lutTexture }),
+        );
+      return preview.image ? record(preview.image) : withProxy(preview.photo, record);
+    },
+
+    /** Renders BMP to BMP at full size. Rejects with code ERR_ABORTED once `signal` is aborted. */
+    async renderBitmapFile({ inputUri, outputUri, values, lut, signal, maxTileSize = TILE_SIZE }) {
+      assertNotAborted(signal);
+      if (!lut && !isEdited(values)) return fileSystem.copyFile(inputUri, outputUri);
+      const job = { fileSystem, inputUri, outputUri, values, signal, maxTileSize };
+      return lockOverviewTarget(() =>
+        withLutTexture(lut, (lutTexture) =>
+          renderBitmapTiles({ ...job, lutTexture, tileTarget, overviewTarget, scratchTarget }),
         ),
       );
     },

@@ -10,6 +10,9 @@ import { BYTES_PER_PIXEL } from "../utils/bitmap/bitmapHeader";
 import { CodedError } from "../utils/CodedError";
 import { withDisposal } from "./withDisposal";
 
+/** The smallest limit among supported phones. JavaScript cannot query the actual one. */
+export const MAX_TEXTURE_SIZE = 4096;
+
 export const SAMPLING = {
   nearest: { filter: FilterMode.Nearest, mipmap: MipmapMode.None },
   linear: { filter: FilterMode.Linear, mipmap: MipmapMode.None },

@@ -1,7 +1,8 @@
 import { createGray, createPixelImage } from "../../test/helpers/pixelImages";
-import { createRenderingFixture } from "../../test/helpers/renderingFixture";
+import { createRenderingFixture, formatLatticeCube } from "../../test/helpers/renderingFixture";
 
-const { renderColors, renderImage } = createRenderingFixture();
+const { addLut, renderColors, renderImage } = createRenderingFixture();
+const ALL_LEVELS = createPixelImage(256, 8, (x, y) => [x, 255 - x, (x * 7 + y * 31) % 256]);
 const MIDDLE_GRAY = createGray(118);
 
 function getLinearLuminance(color) {
@@ -10,8 +11,12 @@ function getLinearLuminance(color) {
 }
 
 test("neutral values reproduce the input bit for bit", async () => {
-  const image = createPixelImage(256, 8, (x, y) => [x, 255 - x, (x * 7 + y * 31) % 256]);
-  expect(await renderImage(image)).toEqual(image);
+  expect(await renderImage(ALL_LEVELS)).toEqual(ALL_LEVELS);
+});
+
+test("a LUT at intensity 0 reproduces the input bit for bit", async () => {
+  const lut = addLut(formatLatticeCube(2, () => createGray(0.5)));
+  expect(await renderImage(ALL_LEVELS, { lut, intensity: 0 })).toEqual(ALL_LEVELS);
 });
 
 test("gray 118 at +1 EV is 162", async () => {

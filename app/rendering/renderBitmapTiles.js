@@ -1,69 +1,22 @@
-import { yieldToEventLoop } from "../utils/async/yieldToEventLoop";
 import { BYTES_PER_PIXEL, encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
-import { setColumns, sliceColumns } from "../utils/bitmap/pixelColumns";
-import { CodedError } from "../utils/CodedError";
+import { setColumns } from "../utils/bitmap/pixelColumns";
 import { getTileGrid } from "../utils/geometry/tiles";
-import { createBitmapImage, withBitmapReader } from "./bitmapFile";
-import { createGlowMap, getGlowSourceSize } from "./createGlowMap";
+import { withBitmapReader } from "./bitmapFile";
+import { createFilmMaps } from "./createFilmMaps";
 import { drawEditedPhoto } from "./drawEditedPhoto";
-import { createImageShader, getImageRect, SAMPLING } from "./images";
-import { fillRect } from "./runtimeShaders";
-import { getSoftnessRadius } from "./softness";
-import { withDisposal } from "./withDisposal";
+import { forEachTile } from "./forEachTile";
+import { getImageRect, SAMPLING } from "./images";
+import { readOverview } from "./readOverview";
+import { withAsyncDisposal } from "./withDisposal";
 
-function assertNotAborted(signal) {
-  if (signal?.aborted) throw new CodedError("ERR_ABORTED", "Rendering was aborted by signal");
-}
-
-/** Calls `processTile(image, column)` for each padded tile of `strip`, yielding after each. */
-async function forEachTile({ bitmap, signal }, strip, columns, processTile) {
-  const rows = await bitmap.readRows(strip.paddedStart, strip.paddedLength);
-  assertNotAborted(signal);
-  for (const column of columns) {
-    const pixels = sliceColumns(rows, bitmap.size.width, column.paddedStart, column.paddedLength);
-    const size = { width: column.paddedLength, height: strip.paddedLength };
-    withDisposal((track) => processTile(track(createBitmapImage(pixels, size)), column));
-    await yieldToEventLoop();
-    assertNotAborted(signal);
-  }
-}
-
-/** Halation spreads across tiles, so its map comes from a first pass that reduces the photo. */
-async function renderGlowMap(job) {
-  const { bitmap, tileTarget, scratchTarget, values, lutTexture } = job;
-  if (values.halation === 0) return null;
-  const size = getGlowSourceSize(bitmap.size, tileTarget.maxSize);
-  const { strips, columns } = getTileGrid(bitmap.size, job.maxTileSize, 0);
-  for (const strip of strips) {
-    await forEachTile(job, strip, columns, (image, column) =>
-      tileTarget.draw(size, (canvas) => {
-        canvas.scale(size.width / bitmap.size.width, size.height / bitmap.size.height);
-        canvas.translate(column.start, strip.start);
-        withDisposal((track) => {
-          const shader = track(createImageShader(image, SAMPLING.mipmapped));
-          fillRect(canvas, getImageRect(image), shader);
-        });
-      }),
-    );
-  }
-  return withDisposal((track) => {
-    const image = track(tileTarget.readRasterImage(size));
-    return createGlowMap(scratchTarget, { image, values, lutTexture });
-  });
-}
-
-function renderTile({ bitmap, tileTarget, values, lutTexture, glowMap }, image, strip, column) {
-  const photoRect = { x: -column.paddedStart, y: -strip.paddedStart, ...bitmap.size };
-  const edit = { image, photoRect, values, lutTexture, glowMap };
-  tileTarget.draw(getImageRect(image), (canvas) =>
+function renderTile({ bitmap, tileTarget, values, lutTexture, filmMaps }, image, strip, column) {
+  const tileRect = getImageRect(image);
+  const photoRect = { x: -column.start, y: -strip.start, ...bitmap.size };
+  const edit = { image, photoRect, values, lutTexture, ...filmMaps };
+  tileTarget.draw(tileRect, (canvas) =>
     drawEditedPhoto(canvas, { ...edit, sampling: SAMPLING.nearest, isBgraOutput: true }),
   );
-  return tileTarget.readPixels({
-    x: column.start - column.paddedStart,
-    y: strip.start - strip.paddedStart,
-    width: column.length,
-    height: strip.length,
-  });
+  return tileTarget.readPixels(tileRect);
 }
 
 async function renderStrip(job, strip, columns) {
@@ -83,8 +36,8 @@ async function renderStrip(job, strip, columns) {
 
 async function writeStrips(job) {
   const { size } = job.bitmap;
-  const overlap = getSoftnessRadius(size, job.values.softness);
-  const { strips, columns } = getTileGrid(size, job.maxTileSize, overlap);
+  // The blurs come from the film maps, so no tile reads its neighbors and none can leave a seam.
+  const { strips, columns } = getTileGrid(size, job.maxTileSize, 0);
   const writer = await job.fileSystem.openWriter(job.outputUri);
   try {
     await writer.write(encodeBitmapHeader(size));
@@ -94,17 +47,22 @@ async function writeStrips(job) {
   }
 }
 
+async function renderFilmMaps(job, track) {
+  const { scratchTarget, values, lutTexture } = job;
+  if (values.halation === 0 && values.softness === 0) return {};
+  const image = track(await readOverview(job));
+  return createFilmMaps(scratchTarget, { image, values, lutTexture }, track);
+}
+
 /**
  * Renders the BMP at `inputUri` to a BMP at `outputUri`, holding one strip of rows at a time.
- * Nothing else may draw on `tileTarget` until the result settles.
+ * Nothing else may draw on `overviewTarget` until the result settles.
  */
 export function renderBitmapTiles({ inputUri, ...options }) {
-  return withBitmapReader(options.fileSystem, inputUri, async (bitmap) => {
-    const glowMap = await renderGlowMap({ ...options, bitmap });
-    try {
-      await writeStrips({ ...options, bitmap, glowMap });
-    } finally {
-      glowMap?.dispose();
-    }
-  });
+  return withBitmapReader(options.fileSystem, inputUri, (bitmap) =>
+    withAsyncDisposal(async (track) => {
+      const job = { ...options, bitmap };
+      await writeStrips({ ...job, filmMaps: await renderFilmMaps(job, track) });
+    }),
+  );
 }

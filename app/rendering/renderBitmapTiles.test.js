@@ -3,10 +3,14 @@ import {
   createPixelImage,
   getImageDifference,
 } from "../../test/helpers/pixelImages";
-import { createRenderingFixture, encodeBitmapFile } from "../../test/helpers/renderingFixture";
+import {
+  createRenderingFixture,
+  encodeBitmapFile,
+  formatLatticeCube,
+} from "../../test/helpers/renderingFixture";
 import { NEUTRAL_VALUES } from "../utils/edit/editValues";
 
-const { fileSystem, renderer, renderImage } = createRenderingFixture();
+const { addLut, fileSystem, renderer, renderImage } = createRenderingFixture();
 
 test("tiled and untiled output differ by at most one step", async () => {
   // The four tiles meet in the lamp.
@@ -22,7 +26,8 @@ test.each([
   [3, 16_000],
 ])("a panorama of %d × %d keeps every pixel in position", async (width, height) => {
   const image = createPixelImage(width, height, (x, y) => [x % 251, y % 241, (x + y) >> 6]);
-  expect(getImageDifference(await renderImage(image), image).max).toBe(0);
+  const output = await renderImage(image, { lut: addLut(formatLatticeCube(2)) });
+  expect(getImageDifference(output, image).max).toBe(0);
 });
 
 test("an aborted signal rejects with ERR_ABORTED", async () => {

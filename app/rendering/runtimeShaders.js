@@ -11,12 +11,12 @@ export function createRuntimeShader(source, uniforms, children = []) {
   return effect.makeShaderWithChildren(processUniforms(effect, uniforms), children);
 }
 
-export function fillRect(canvas, rect, shader) {
+export function fillRect(canvas, { x = 0, y = 0, width, height }, shader) {
   withDisposal((track) => {
     const paint = track(Skia.Paint());
     // Anti-aliased edges of adjacent tiles would leave a translucent seam.
     paint.setAntiAlias(false);
     paint.setShader(shader);
-    canvas.drawRect(rect, paint);
+    canvas.drawRect({ x, y, width, height }, paint);
   });
 }

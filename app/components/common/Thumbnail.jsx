@@ -2,7 +2,6 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 import { useThumbnail } from "../../hooks/useThumbnail";
 import { useVisibilityCheck } from "../../hooks/useVisibilityCheck";
-import { colors } from "../../theme";
 import Icon from "./Icon";
 import styles from "./Thumbnail.styles";
 
@@ -31,7 +30,7 @@ export default function Thumbnail({ photo, values, variant, style }) {
       )}
       {thumbnail.hasFailed && (
         <View testID="thumbnail-failure">
-          <Icon name="image-outline" size={20} color={colors.textTertiary} />
+          <Icon name="image" size={20} color="textTertiary" />
         </View>
       )}
     </View>

@@ -3,7 +3,7 @@
 
 const MASK_SOURCE = `
 float getHighlightMask(float luminance) {
-  return smoothstep(0.8, 0.95, luminance);
+  return smoothstep(0.8, 0.9, luminance);
 }
 `;
 
@@ -48,20 +48,19 @@ half4 main(float2 position) {
 export const HALATION_SOURCE = `
 ${MASK_SOURCE}
 uniform shader glowMap;
-uniform float2 photoOrigin;
-uniform float2 glowMapScale;
+uniform float2 glowMapSize;
 uniform float halation;
 
-const float3 HALATION_TINT = float3(0.42, 0.075, 0.018);
-const float HALF_RESPONSE_SPREAD = 0.3;
+const float3 HALATION_TINT = float3(0.4, 0.07, 0.016);
+const float HALF_RESPONSE_SPREAD = 0.14;
 
-float3 addHalation(float3 color, float2 position) {
+float3 addHalation(float3 color, float2 photoFraction) {
   if (halation == 0.0) return color;
   float luminance = getLuminance(color);
-  float root = float(glowMap.eval((position - photoOrigin) * glowMapScale).r);
+  float root = float(glowMap.eval(photoFraction * glowMapSize).r);
   // Only the glow beyond the mask counts, and mostly on dark pixels, so white cloth stays white.
   float spread = max(root * root - getHighlightMask(luminance), 0.0);
-  float darkness = 1.0 - smoothstep(0.15, 0.75, luminance);
+  float darkness = 1.0 - smoothstep(0.25, 0.78, luminance);
   // The response saturates, so a small lamp glows and a large sky does not flood its edge.
   float response = spread / (spread + HALF_RESPONSE_SPREAD);
   return saturate(encodeSrgb(decodeSrgb(color) + HALATION_TINT * (halation * response * darkness)));

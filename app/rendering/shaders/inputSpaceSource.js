@@ -10,16 +10,14 @@ float3 convertLutOutput(float3 color) { return color; }
 `;
 
 // A log LUT compresses several stops above diffuse white, which a finished photo no longer has.
-// This inverse shoulder restores them. It is per channel, like the compression that follows it.
+// A rising gain restores them. It is per channel, like the compression that follows it.
 const HIGHLIGHT_EXPANSION_SOURCE = `
 const float MIDDLE_GRAY = 0.18;
 const float EXPANDED_WHITE = 4.0;
-const float EXPANSION = 1.0 / (1.0 - MIDDLE_GRAY) - 1.0 / (EXPANDED_WHITE - MIDDLE_GRAY);
 
 float3 expandHighlights(float3 light) {
-  float3 highlight = clamp(light, MIDDLE_GRAY, 1.0) - MIDDLE_GRAY;
-  float3 expanded = min(light, MIDDLE_GRAY) + highlight / (1.0 - EXPANSION * highlight);
-  return expanded * max(light, 1.0);
+  float3 highlightFraction = saturate((light - MIDDLE_GRAY) / (1.0 - MIDDLE_GRAY));
+  return light * (1.0 + (EXPANDED_WHITE - 1.0) * highlightFraction);
 }
 `;
 

@@ -1,10 +1,14 @@
-/** Scales `size` to whole pixels by the smallest of `scales`, and never enlarges it. */
-export function reduceSize({ width, height }, ...scales) {
-  const scale = Math.min(1, ...scales);
+/** Scales `size` to whole pixels. */
+export function scaleSize({ width, height }, scale) {
   return {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+/** Scales `size` by the smallest of `scales`, and never enlarges it. */
+export function reduceSize(size, ...scales) {
+  return scaleSize(size, Math.min(1, ...scales));
 }
 
 /** Returns the largest scale at which `size` fits in `bounds`. */
@@ -18,6 +22,10 @@ export function getFitRect(size, bounds) {
   const width = size.width * scale;
   const height = size.height * scale;
   return { x: (bounds.width - width) / 2, y: (bounds.height - height) / 2, width, height };
+}
+
+export function getLongEdge({ width, height }) {
+  return Math.max(width, height);
 }
 
 /** Returns the side of the square of equal area. Blur radii follow it, so they suit a panorama. */

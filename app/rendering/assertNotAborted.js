@@ -1,0 +1,5 @@
+import { CodedError } from "../utils/CodedError";
+
+export function assertNotAborted(signal) {
+  if (signal?.aborted) throw new CodedError("ERR_ABORTED", "The request's signal was aborted");
+}

@@ -1,0 +1,25 @@
+// Positions and velocities are in pages: position 2.5 is halfway from index 2 to index 3.
+
+const PAGE_GAP = 16;
+const OVERSCROLL_RESISTANCE = 0.3;
+const MOMENTUM_SECONDS = 0.15;
+const TURN_THRESHOLD = 0.25;
+
+export function getPageWidth(boxSize) {
+  return boxSize.width + PAGE_GAP;
+}
+
+/** Returns the position to show when a drag reaches `position`, with resistance past the ends. */
+export function resistOverscroll(position, pageCount) {
+  "worklet";
+  const boundedPosition = Math.min(pageCount - 1, Math.max(0, position));
+  return boundedPosition + (position - boundedPosition) * OVERSCROLL_RESISTANCE;
+}
+
+/** Returns the index on which a swipe from `startIndex` settles: at most one page away. */
+export function getSwipeTarget({ startIndex, position, velocity, pageCount }) {
+  "worklet";
+  const distance = position + velocity * MOMENTUM_SECONDS - startIndex;
+  const step = Math.abs(distance) < TURN_THRESHOLD ? 0 : Math.sign(distance);
+  return Math.min(pageCount - 1, Math.max(0, startIndex + step));
+}
