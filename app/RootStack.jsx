@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import EditorScreen from "./components/editor/EditorScreen";
 import GalleryScreen from "./components/gallery/GalleryScreen";
 import PreferencesScreen from "./components/preferences/PreferencesScreen";
 import { colors } from "./theme";
@@ -23,6 +24,12 @@ export default function RootStack() {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Gallery" component={GalleryScreen} />
+        <Stack.Screen
+          name="Editor"
+          component={EditorScreen}
+          // From iOS 26 a swipe anywhere goes back by default, which would take the photo swipe.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

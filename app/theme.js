@@ -26,6 +26,12 @@ export const colors = {
   dangerFill: "rgba(255, 104, 104, 0.12)",
 };
 
+/** Tick colors below and above neutral, by adjustment key. */
+export const sliderTickColors = {
+  temperature: ["#5aa9ff", "#ffc24d"],
+  tint: ["#5fd685", "#f078e0"],
+};
+
 export const typography = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: "700", letterSpacing: -1 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: "600", letterSpacing: -0.8 },

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createRenderer } from "../rendering/createRenderer";
 import { createDatabase } from "../storage/createDatabase";
+import { createEditorState } from "./editor/createEditorState";
 import { createExportState } from "./export/createExportState";
 import { createMessageQueue } from "./messages/createMessageQueue";
 import { createWriteFailureReporter } from "./messages/createWriteFailureReporter";
@@ -24,6 +25,7 @@ export function createRuntime(services) {
     thumbnails: createThumbnailCache({ services, renderer }),
     sheets: { store: createStore(() => ({ openCount: 0 })) },
     gallery: createGalleryState(),
+    editor: createEditorState(),
     exporting: createExportState(),
   };
 }

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export default StyleSheet.create({
+  panel: { flex: 1, justifyContent: "center", paddingHorizontal: spacing.lg },
+});

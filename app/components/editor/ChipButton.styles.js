@@ -1,0 +1,13 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, sizes, spacing } from "../../theme";
+
+export default StyleSheet.create({
+  target: { height: sizes.touchTarget, justifyContent: "center" },
+  chip: {
+    height: 30,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useRuntime } from "../../hooks/useRuntime";
+import { commitEdit } from "../../operations/editor/editHistory";
+import AdjustmentTabs from "./AdjustmentTabs";
+import styles from "./EditorControls.styles";
+import EditorToolbar from "./EditorToolbar";
+import LutGrid from "./LutGrid";
+import LutStrip from "./LutStrip";
+
+/** Everything below the preview. Its height is constant, and the LUT grid covers it. */
+export default function EditorControls({ photo, settings, onDrag, onOpenLibrary }) {
+  const runtime = useRuntime();
+  const insets = useSafeAreaInsets();
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const commitChanges = (changes) => commitEdit(runtime, settings.id, changes);
+
+  function selectLut(lutId) {
+    runtime.services.haptics.playSelection();
+    commitChanges({ lutId });
+  }
+
+  const pickerProps = { photo, settings, onSelect: selectLut, onOpenLibrary };
+
+  return (
+    <View style={{ paddingBottom: insets.bottom }}>
+      <View aria-hidden={isGridOpen}>
+        <EditorToolbar settings={settings} />
+        <View style={styles.strip}>
+          {!isGridOpen && <LutStrip {...pickerProps} onExpand={() => setIsGridOpen(true)} />}
+        </View>
+        <AdjustmentTabs settings={settings} onDrag={onDrag} onCommit={commitChanges} />
+      </View>
+      {isGridOpen && <LutGrid {...pickerProps} onClose={() => setIsGridOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useCallback, useRef } from "react";
+import { View } from "react-native";
+import { useLayoutSize } from "../../hooks/editor/useLayoutSize";
+import { useRecord } from "../../hooks/useRecord";
+import { useRecords } from "../../hooks/useRecords";
+import { useRuntime } from "../../hooks/useRuntime";
+import { openExportSheet } from "../../operations/export/openExportSheet";
+import Header from "../common/Header";
+import MessageStack from "../common/MessageStack";
+import Screen from "../common/Screen";
+import TextButton from "../common/TextButton";
+import EditorControls from "./EditorControls";
+import styles from "./EditorScreen.styles";
+import Preview from "./Preview";
+
+export default function EditorScreen({ navigation, route: { params } }) {
+  const runtime = useRuntime();
+  const photos = useRecords("photos");
+  const index = photos.findIndex(({ id }) => id === params.photoId);
+  const photo = photos[index];
+  const settings = useRecord("editSettings", photo.settingsId);
+  const [boxSize, handleBoxLayout] = useLayoutSize();
+  const previewRef = useRef(null);
+
+  const showPhotoAt = useCallback(
+    (nextIndex) => navigation.setParams({ photoId: photos[nextIndex].id }),
+    [navigation, photos],
+  );
+
+  return (
+    <Screen>
+      <Header
+        title={photo.fileName}
+        subtitle={`${index + 1} of ${photos.length}`}
+        onBack={navigation.goBack}
+      >
+        <TextButton
+          label="Export"
+          onPress={() => openExportSheet(runtime, { currentPhotoId: photo.id })}
+        />
+      </Header>
+      <View testID="preview-box" style={styles.previewBox} onLayout={handleBoxLayout}>
+        {boxSize && (
+          <Preview
+            ref={previewRef}
+            boxSize={boxSize}
+            photo={photo}
+            settings={settings}
+            index={index}
+            photoCount={photos.length}
+            onSelectIndex={showPhotoAt}
+          />
+        )}
+        <MessageStack />
+      </View>
+      <EditorControls
+        photo={photo}
+        settings={settings}
+        onDrag={(changes) => previewRef.current?.previewChanges(changes)}
+        onOpenLibrary={() => navigation.navigate("LutLibrary", { photoId: photo.id })}
+      />
+    </Screen>
+  );
+}
