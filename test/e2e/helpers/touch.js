@@ -44,7 +44,8 @@ async function holdTouch(page, target) {
 
 async function tapTouch(page, target, { tapCount = 1 } = {}) {
   const { x, y } = await resolvePoint(target);
-  for (let index = 0; index < tapCount; index++) await page.touchscreen.tap(x, y);
+  // Queued together, so that a slow machine cannot stretch a double tap into two single taps.
+  await Promise.all(Array.from({ length: tapCount }, () => page.touchscreen.tap(x, y)));
 }
 
 async function dragTouch(page, target, { deltaX = 0, deltaY = 0, stepCount }) {
