@@ -1,5 +1,5 @@
-// Pixels are in the B, G, R, 255 order of the app's BMP files. CanvasKit is used directly, so that
-// tests that count the app's Skia objects do not count these.
+// Images are those of pixelImages.js. CanvasKit is called directly, so that tests that count the
+// app's Skia objects do not count these.
 
 const { CanvasKit } = globalThis;
 
@@ -8,7 +8,7 @@ function getImageInfo({ width, height }) {
   return {
     width,
     height,
-    colorType: ColorType.BGRA_8888,
+    colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Opaque,
     colorSpace: ColorSpace.SRGB,
   };

@@ -17,7 +17,7 @@ export async function launchRuntime(device = createFakeDevice()) {
 /** Returns an 8 × 8 JPEG of the RGB `color`. `exif` holds tags of insertExif. */
 export function createJpegBytes({ color = [118, 118, 118], exif } = {}) {
   const bytes = encodeJpegPixels(
-    createPixelImage(8, 8, () => [...color].reverse()),
+    createPixelImage(8, 8, () => color),
     100,
   );
   return exif ? new Uint8Array(insertExif(bytes, exif)) : bytes;
