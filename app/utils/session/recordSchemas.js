@@ -76,6 +76,23 @@ export const exportJobSchema = v.object({
   done: countSchema,
   failed: countSchema,
   startedAt: timestampSchema,
+  destination: v.picklist(["library", "share"]),
+  includeLocation: v.boolean(),
+  // Limit of the long edge in pixels, or null for full size.
+  maxSize: v.nullable(dimensionSchema),
+  // By photo id, captured when the job starts. `lut.filePath` is the job's own copy of the file.
+  items: v.record(
+    idSchema,
+    v.object({
+      outputName: v.string(),
+      values: v.object(editValueEntries),
+      lut: v.nullable(v.pick(lutSchema, ["id", "filePath", "inputSpace"])),
+    }),
+  ),
+  withoutAlbumCount: countSchema,
+  incompleteMetadataNames: v.array(v.string()),
+  // The photo that the previous launch found in the state "exporting".
+  interruptedPhotoId: v.nullable(idSchema),
 });
 
 export const preferencesSchema = v.object({
