@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, spacing } from "../../theme";
+import { colors, radii } from "../../theme";
 
 export default StyleSheet.create({
   overlay: { position: "absolute", inset: 0, justifyContent: "flex-end", overflow: "hidden" },
@@ -12,5 +12,4 @@ export default StyleSheet.create({
     borderCurve: "continuous",
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
