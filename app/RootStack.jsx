@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import EditorScreen from "./components/editor/EditorScreen";
 import GalleryScreen from "./components/gallery/GalleryScreen";
+import LibraryScreen from "./components/library/LibraryScreen";
 import PreferencesScreen from "./components/preferences/PreferencesScreen";
 import { colors } from "./theme";
 
@@ -30,6 +31,7 @@ export default function RootStack() {
           // From iOS 26 a swipe anywhere goes back by default, which would take the photo swipe.
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="LutLibrary" component={LibraryScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

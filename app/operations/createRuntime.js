@@ -3,6 +3,7 @@ import { createRenderer } from "../rendering/createRenderer";
 import { createDatabase } from "../storage/createDatabase";
 import { createEditorState } from "./editor/createEditorState";
 import { createExportState } from "./export/createExportState";
+import { createLibraryState } from "./luts/createLibraryState";
 import { createMessageQueue } from "./messages/createMessageQueue";
 import { createWriteFailureReporter } from "./messages/createWriteFailureReporter";
 import { createGalleryState } from "./photos/createGalleryState";
@@ -26,6 +27,7 @@ export function createRuntime(services) {
     sheets: { store: createStore(() => ({ openCount: 0 })) },
     gallery: createGalleryState(),
     editor: createEditorState(),
+    library: createLibraryState(),
     exporting: createExportState(),
   };
 }

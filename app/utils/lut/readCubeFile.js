@@ -1,19 +1,22 @@
 import { createTimeSlicer } from "../async/createTimeSlicer";
 import { createCubeParser } from "./createCubeParser";
 import { CubeError } from "./CubeError";
+import { MAX_CUBE_BYTE_COUNT, MAX_CUBE_MEGABYTES } from "./lutLimits";
 
-export const MAX_CUBE_MEGABYTES = 64;
-export const MAX_CUBE_BYTE_COUNT = MAX_CUBE_MEGABYTES * 1024 * 1024;
 const CHUNK_LENGTH = 64 * 1024;
 const MAX_ASCII_BYTE = 0x7f;
+
+export function assertCubeByteCount(byteCount) {
+  if (byteCount > MAX_CUBE_BYTE_COUNT) {
+    throw new CubeError(`the file is larger than the ${MAX_CUBE_MEGABYTES} MB limit`);
+  }
+}
 
 /** Like decodeCube for the file at `uri`, without blocking the interface or holding the whole text. */
 export async function readCubeFile(fileSystem, uri) {
   const reader = await fileSystem.openReader(uri);
   try {
-    if (reader.size > MAX_CUBE_BYTE_COUNT) {
-      throw new CubeError(`the file is larger than the ${MAX_CUBE_MEGABYTES} MB limit`);
-    }
+    assertCubeByteCount(reader.size);
     const parser = createCubeParser();
     const decoder = new TextDecoder();
     const yieldWhenDue = createTimeSlicer();

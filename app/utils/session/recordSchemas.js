@@ -38,6 +38,14 @@ export const lutSchema = v.object({
   sortIndex: countSchema,
   // The space to which a photo is converted before this LUT.
   inputSpace: v.optional(inputSpaceSchema, DEFAULT_INPUT_SPACE_KEY),
+  // The space that the LUT was made for, detected or chosen. Adapting copies it to `inputSpace`.
+  intendedInputSpace: v.optional(inputSpaceSchema, DEFAULT_INPUT_SPACE_KEY),
+  // The imported directory or archive. Its name is unique and identifies the pack.
+  packName: v.optional(v.nullable(v.string()), null),
+  // Text for display, never a path.
+  subdirectory: v.optional(v.string(), ""),
+  isFavorite: v.optional(v.boolean(), false),
+  lastUsedAt: v.optional(v.nullable(timestampSchema), null),
 });
 
 export const photoSchema = v.object({

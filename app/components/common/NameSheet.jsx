@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useBackButton } from "../../hooks/useBackButton";
+import { useSinglePress } from "../../hooks/useSinglePress";
+import { getNameError, normalizeName } from "../../utils/text/names";
+import AppText from "./AppText";
+import Button from "./Button";
+import FieldError from "./FieldError";
+import styles from "./NameSheet.styles";
+import Sheet from "./Sheet";
+import TextField from "./TextField";
+
+/**
+ * Asks for a name that is not among `existingNames`. Saving closes the sheet and then calls
+ * `onSubmit(name)`. The backdrop does not dismiss it, so a tap beside the keyboard loses no text.
+ */
+export default function NameSheet({
+  title,
+  subtitle,
+  label = "Name",
+  initialName = "",
+  existingNames,
+  onSubmit,
+  onClose,
+}) {
+  const [text, setText] = useState(initialName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const name = normalizeName(text);
+  const error = getNameError(name, existingNames);
+  const isErrorVisible = hasSubmitted && error !== null;
+  useBackButton(onClose);
+
+  const submitName = useSinglePress(async () => {
+    setHasSubmitted(true);
+    if (error !== null) return;
+    onClose();
+    await onSubmit(name);
+  });
+
+  const footer = (
+    <View style={styles.actions}>
+      <Button variant="secondary" label="Cancel" onPress={onClose} style={styles.action} />
+      <Button label="Save" onPress={submitName} style={styles.action} />
+    </View>
+  );
+
+  return (
+    <Sheet title={title} subtitle={subtitle} footer={footer}>
+      <View style={styles.field}>
+        <AppText variant="section" color="textSecondary" style={styles.inset}>
+          {label}
+        </AppText>
+        <TextField
+          aria-label={label}
+          autoFocus
+          selectTextOnFocus
+          autoCapitalize="words"
+          enterKeyHint="done"
+          submitBehavior="submit"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitName}
+          style={[styles.input, isErrorVisible && styles.invalidInput]}
+        />
+        {isErrorVisible && <FieldError text={error} style={styles.inset} />}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,6 @@
+import { useStore } from "zustand";
+import { useRuntime } from "../useRuntime";
+
+export function useLibraryState(selector) {
+  return useStore(useRuntime().library.store, selector);
+}
