@@ -4,6 +4,7 @@ import { createDatabase } from "../storage/createDatabase";
 import { createEditorState } from "./editor/createEditorState";
 import { createExportState } from "./export/createExportState";
 import { createLibraryState } from "./luts/createLibraryState";
+import { recordUsageOnRemoval } from "./luts/recordLutUsage";
 import { createMessageQueue } from "./messages/createMessageQueue";
 import { createWriteFailureReporter } from "./messages/createWriteFailureReporter";
 import { createGalleryState } from "./photos/createGalleryState";
@@ -17,6 +18,7 @@ export function createRuntime(services) {
     createWriteFailureReporter({ messages, saveCollection: (name) => database[name].save() }),
   );
   const renderer = createRenderer(services);
+  recordUsageOnRemoval(database);
 
   return {
     services,
