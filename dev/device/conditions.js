@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 
 /** States of the simulated phone. Each key is also a URL parameter; a boolean is 1 or 0. */
 const DEFAULT_CONDITIONS = {
-  platform: "ios",
+  // Not "platform", a parameter that Expo’s dev server answers with a native manifest.
+  os: "ios",
   screen: "390x844",
   textScale: 100,
   insets: true,
@@ -37,7 +38,7 @@ export const conditionStore = createStore(readUrlConditions);
 export const getConditions = conditionStore.getState;
 
 export function isAndroid() {
-  return getConditions().platform === "android";
+  return getConditions().os === "android";
 }
 
 /** Applies `changes` at once, and writes them to the URL so that they survive a reload. */

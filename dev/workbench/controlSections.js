@@ -8,7 +8,7 @@ export const CONTROL_SECTIONS = [
     controls: [
       {
         label: "Platform",
-        condition: "platform",
+        condition: "os",
         options: { iOS: "ios", Android: "android" },
         needsRelaunch: true,
       },
