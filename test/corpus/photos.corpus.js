@@ -1,9 +1,8 @@
-// Needs ExifTool and libheif's heif-enc on the PATH.
+// Needs ExifTool and libheif's heif-enc and heif-convert on the PATH.
 import { execFileSync } from "node:child_process";
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import decodeHeic from "heic-decode";
 import { decode as decodeJpeg, encode as encodeJpeg } from "jpeg-js";
 import { detectPhotoFormat } from "../../app/utils/photo/detectPhotoFormat";
 import { copyMetadata } from "../../modules/photo-codec/metadata/copyMetadata";
@@ -12,8 +11,8 @@ import { readTags, selectGpsTags, selectKeptTags, selectRawTags } from "./photoT
 
 const SIZE = { width: 128, height: 64 };
 const FORMATS = [
-  { extension: "jpg", supportsIptc: true, decodeImage: decodeJpeg },
-  { extension: "heic", supportsIptc: false, decodeImage: (buffer) => decodeHeic({ buffer }) },
+  { extension: "jpg", supportsIptc: true, readPixels: readJpegPixels },
+  { extension: "heic", supportsIptc: false, readPixels: readHeicPixels },
 ];
 
 const photos = listPhotos();
@@ -40,18 +39,28 @@ function getOutputPath(name) {
 function writeCopies(sourceBytes) {
   return FORMATS.flatMap((format) =>
     [true, false].map((includeLocation) => {
-      const encodedBytes = readFileSync(getOutputPath(`encoded.${format.extension}`));
+      const encodedPath = getOutputPath(`encoded.${format.extension}`);
+      const encodedBytes = readFileSync(encodedPath);
       const result = copyMetadata({ sourceBytes, encodedBytes, includeLocation, ...SIZE });
       const copyPath = getOutputPath(`copy-${includeLocation}.${format.extension}`);
       writeFileSync(copyPath, result.bytes);
-      return { ...format, ...result, encodedBytes, includeLocation, copyPath };
+      return { ...format, ...result, encodedPath, includeLocation, copyPath };
     }),
   );
 }
 
-async function expectSamePixels({ bytes, encodedBytes, decodeImage }) {
-  const [actual, expected] = [await decodeImage(bytes), await decodeImage(encodedBytes)];
-  expect(Buffer.from(actual.data).equals(Buffer.from(expected.data))).toBe(true);
+function readJpegPixels(filePath) {
+  return decodeJpeg(readFileSync(filePath)).data;
+}
+
+function readHeicPixels(filePath) {
+  const decodedPath = getOutputPath("decoded.y4m");
+  execFileSync("heif-convert", [filePath, decodedPath], { stdio: "pipe" });
+  return readFileSync(decodedPath);
+}
+
+function expectSamePixels({ copyPath, encodedPath, readPixels }) {
+  expect(readPixels(copyPath).equals(readPixels(encodedPath))).toBe(true);
 }
 
 function expectUpdatedExif(tags) {
@@ -64,7 +73,7 @@ function expectUpdatedExif(tags) {
   expect(tags["EXIF:IFD1:ThumbnailImage"]).toBeUndefined();
 }
 
-async function verifyPhoto({ sourcePath, format }) {
+function verifyPhoto({ sourcePath, format }) {
   const copies = writeCopies(readFileSync(sourcePath));
   const [sourceTags, ...copyTags] = readTags([
     sourcePath,
@@ -80,7 +89,7 @@ async function verifyPhoto({ sourcePath, format }) {
     else expect(selectGpsTags(tags)).toEqual({});
     if (hasExif) expectUpdatedExif(tags);
     expect(copy.isComplete).toBe(true);
-    await expectSamePixels(copy);
+    expectSamePixels(copy);
   }
   passCount += 1;
 }
