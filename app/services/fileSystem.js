@@ -5,6 +5,9 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { CodedError } from "../utils/CodedError";
 import { getEntryName, isContentUri, joinUri } from "./fileUris";
 
+/** `bytes()` holds a file twice in Android's Java heap, whose limit can be under 256 MB. */
+const MAX_SINGLE_READ_LENGTH = 32 * 1024 * 1024;
+
 function findEntry(uri) {
   return [new File(uri), new Directory(uri)].find((entry) => entry.exists);
 }
@@ -44,12 +47,34 @@ export async function getSize(uri) {
 
 /** @returns {Promise<Uint8Array>} */
 export async function readBytes(uri) {
-  return getExistingFile(uri).bytes();
+  const file = getExistingFile(uri);
+  return file.size > MAX_SINGLE_READ_LENGTH ? readInChunks(uri) : file.bytes();
+}
+
+async function readInChunks(uri) {
+  const reader = await openReader(uri);
+  try {
+    const bytes = new Uint8Array(reader.size);
+    for (let offset = 0; offset < bytes.length; offset += MAX_SINGLE_READ_LENGTH) {
+      bytes.set(await reader.read(offset, MAX_SINGLE_READ_LENGTH), offset);
+    }
+    return bytes;
+  } finally {
+    await reader.close();
+  }
 }
 
 /** Writes a Uint8Array. The write is not atomic. */
 export async function writeBytes(uri, bytes) {
-  await prepareDestination(uri).write(bytes);
+  const file = prepareDestination(uri);
+  await file.write(bytes);
+  // Android does not report a write that stops early, as it does on a full disk.
+  if (file.size !== bytes.length) {
+    throw new CodedError(
+      "ERR_FILE_WRITE",
+      `Wrote ${file.size} of ${bytes.length} bytes to uri ${uri}`,
+    );
+  }
 }
 
 /**
@@ -86,7 +111,7 @@ export async function copyFile(sourceUri, destinationUri) {
   await source.copy(destination, { overwrite: true });
   // `copy` writes nothing, and reports no error, when an Android provider serves a pipe.
   if (isContentUri(sourceUri) && destination.size === 0) {
-    await destination.write(await source.bytes());
+    await writeBytes(destinationUri, await source.bytes());
   }
 }
 

@@ -102,3 +102,18 @@ test.each(["readBytes", "openReader", "copyFile", "moveFile"])(
     });
   },
 );
+
+test("a write that stops early without an error is rejected", async () => {
+  await fileSystem.writeBytes(destinationUri, BYTES.subarray(0, 2));
+  jest.spyOn(File.prototype, "write").mockImplementation(() => {});
+  await expect(fileSystem.writeBytes(destinationUri, BYTES)).rejects.toMatchObject({
+    code: "ERR_FILE_WRITE",
+  });
+});
+
+test("a file too large for a single native read is read whole", async () => {
+  const bytes = new Uint8Array(33 * 1024 * 1024).fill(1).fill(2, -100);
+  await fileSystem.writeBytes(sourceUri, bytes);
+  jest.spyOn(File.prototype, "bytes").mockRejectedValue(new Error("OutOfMemoryError"));
+  expect(Buffer.from(await fileSystem.readBytes(sourceUri)).equals(Buffer.from(bytes))).toBe(true);
+});
