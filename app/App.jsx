@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import ExportSheet from "./components/export/ExportSheet";
 import LaunchGate from "./components/launch/LaunchGate";
 import RenderErrorScreen from "./components/launch/RenderErrorScreen";
 import { RuntimeContext } from "./context/RuntimeContext";
@@ -21,6 +22,7 @@ export default function App({ services }) {
           <LaunchGate>
             <ErrorBoundary FallbackComponent={RenderErrorScreen}>
               <RootStack />
+              <ExportSheet />
             </ErrorBoundary>
           </LaunchGate>
         </SafeAreaProvider>

@@ -5,8 +5,8 @@ const BARS_HTML = `
   <div class="status-bar" aria-hidden="true"><i class="cutout"></i><i class="battery"></i></div>
   <div class="home-indicator" aria-hidden="true"></div>`;
 
-function updateRootAttributes({ insets, platform }) {
-  document.documentElement.dataset.insets = insets ? platform : "none";
+function updateRootAttributes({ insets, os }) {
+  document.documentElement.dataset.insets = insets ? os : "none";
 }
 
 /** Draws the status bar and home indicator, and keeps the safe-area insets equal to them. */

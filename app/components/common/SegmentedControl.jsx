@@ -5,7 +5,14 @@ import styles from "./SegmentedControl.styles";
 import Touchable from "./Touchable";
 
 /** `options` are `{ value, label, isDisabled }`. `label` names the group for screen readers. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isStretched = false,
+  style,
+}) {
   const { haptics } = useRuntime().services;
 
   function selectOption(option) {
@@ -27,7 +34,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             aria-checked={isSelected}
             isDisabled={option.isDisabled}
             onPress={() => selectOption(option)}
-            style={styles.target}
+            style={[styles.target, isStretched && styles.stretchedTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText

@@ -15,12 +15,11 @@ export default StyleSheet.create({
     backgroundColor: colors.overlayLight,
   },
   target: {
-    flexGrow: 1,
-    flexShrink: 1,
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     justifyContent: "center",
   },
+  stretchedTarget: { flex: 1 },
   segment: {
     height: 32,
     alignItems: "center",

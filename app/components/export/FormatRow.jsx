@@ -9,7 +9,7 @@ export default function FormatRow({ format, isHeicSupported, onChange }) {
   return (
     <SegmentedRow
       label="Format"
-      description={isHeicSupported ? null : "This phone can’t create HEIC files."}
+      description={isHeicSupported ? null : "This phone has no HEIC encoder."}
       options={options}
       value={isHeicSupported ? format : "jpeg"}
       onChange={onChange}

@@ -30,6 +30,10 @@ function PhotoTile({ photo }) {
     isMissing && "file missing",
   ];
 
+  function openEditor() {
+    navigation.navigate("Editor", { photoId: photo.id });
+  }
+
   function toggleTile() {
     runtime.services.haptics.playSelection();
     toggleSelected(runtime, photo.id);
@@ -39,10 +43,8 @@ function PhotoTile({ photo }) {
     <Touchable
       aria-label={labelParts.filter(Boolean).join(", ")}
       aria-selected={isSelecting ? photo.selected : undefined}
-      onPress={
-        isSelecting ? toggleTile : () => navigation.navigate("Editor", { photoId: photo.id })
-      }
-      onLongPress={toggleTile}
+      onPress={isSelecting ? toggleTile : openEditor}
+      onLongPress={isSelecting ? openEditor : toggleTile}
       style={gridStyles.tile}
     >
       <Thumbnail photo={photo} values={values} variant="tile" style={styles.layer} />

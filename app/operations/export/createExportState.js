@@ -1,5 +1,16 @@
 import { createStore } from "zustand/vanilla";
 
+/** The export state that is not stored. The job itself is the only record of `exportJobs`. */
 export function createExportState() {
-  return { store: createStore(() => ({ sheetRequest: null })) };
+  return {
+    store: createStore(() => ({
+      /** `{ currentPhotoId }` while the options are shown. */
+      sheetRequest: null,
+      isAccessDenied: false,
+      canUseAlbum: false,
+      isRunning: false,
+      isPaused: false,
+      secondsLeft: null,
+    })),
+  };
 }

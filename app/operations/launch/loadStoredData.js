@@ -1,5 +1,6 @@
 import { TEMPORARY_DIRECTORY } from "../../utils/files/withTemporaryFile";
 import { DEFAULT_PREFERENCES } from "../../utils/session/options";
+import { recoverExportJob } from "../export/recoverExportJob";
 import { repairEditSettings } from "./repairEditSettings";
 import { seedStarterLut } from "./seedStarterLut";
 
@@ -34,4 +35,5 @@ export async function loadStoredData(runtime) {
     await database.preferences.add([DEFAULT_PREFERENCES]);
   await seedStarterLut(runtime);
   await repairEditSettings(runtime);
+  await recoverExportJob(runtime);
 }

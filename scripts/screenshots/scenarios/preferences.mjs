@@ -12,7 +12,7 @@ export default {
 
   async errors({ page, problems, launchApp, captureState, tapButtons }) {
     await launchApp({ fail: "storage.getItem" });
-    await page.getByText("Try again").waitFor();
+    await page.getByText("Try again", { exact: true }).waitFor();
     await captureState("anywhere-read-failure");
     await launchApp();
     // React throws when Settings renders an object as text.

@@ -7,6 +7,7 @@ module.exports = {
   ...require("./pixels"),
   ...require("./problems"),
   ...require("./server"),
+  ...require("./storedRecords"),
   ...require("./testFiles"),
   ...require("./touch"),
 };

@@ -1,0 +1,14 @@
+import { Children } from "react";
+import { View } from "react-native";
+import styles from "./ButtonRow.styles";
+
+/** Buttons side by side, at equal widths. */
+export default function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={styles.cell}>{child}</View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { useHeicSupport } from "../useHeicSupport";
+import { usePreferences } from "../usePreferences";
+
+/** Holds the options of the export being set up, starting from the defaults in Settings. */
+export function useExportOptions() {
+  const preferences = usePreferences();
+  const isHeicSupported = useHeicSupport();
+  const [options, setOptions] = useState({
+    format: preferences.defaultFormat,
+    quality: preferences.defaultQuality,
+    saveToAlbum: preferences.albumDefault,
+    destination: "library",
+    maxSize: null,
+    includeLocation: true,
+  });
+
+  return {
+    options: isHeicSupported ? options : { ...options, format: "jpeg" },
+    isHeicSupported,
+    changeOptions: (changes) => setOptions((current) => ({ ...current, ...changes })),
+  };
+}
