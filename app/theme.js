@@ -32,6 +32,9 @@ export const sliderTickColors = {
   tint: ["#5fd685", "#f078e0"],
 };
 
+/** Red, green and blue. They are added where they overlap, and all three give a light gray. */
+export const histogramColors = ["#c81410", "#08a420", "#0820a8"];
+
 export const typography = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: "700", letterSpacing: -1 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: "600", letterSpacing: -0.8 },

@@ -4,6 +4,7 @@ import {
   lutSchema,
   photoSchema,
   preferencesSchema,
+  presetSchema,
 } from "../utils/session/recordSchemas";
 import { createCollection } from "./createCollection";
 import { createFileCollection } from "./createFileCollection";
@@ -28,6 +29,7 @@ export function createDatabase({ storage, fileSystem }, onWriteResult) {
       compareRecords: (first, second) => first.sortIndex - second.sortIndex,
     }),
     editSettings: createCollection(getOptions("editSettings", editSettingsSchema)),
+    presets: createCollection(getOptions("presets", presetSchema)),
     exportJobs: createCollection(getOptions("exportJobs", exportJobSchema)),
     preferences: createCollection(getOptions("preferences", preferencesSchema)),
   };

@@ -74,6 +74,15 @@ export const editSettingsSchema = v.object({
   updatedAt: timestampSchema,
 });
 
+export const presetSchema = v.object({
+  id: idSchema,
+  name: v.string(),
+  // `values.lutId` is kept when that LUT is deleted, and `lutName` then says which one it was.
+  values: v.object(editValueEntries),
+  lutName: v.nullable(v.string()),
+  createdAt: timestampSchema,
+});
+
 export const exportJobSchema = v.object({
   id: idSchema,
   photoIds: v.array(idSchema),
