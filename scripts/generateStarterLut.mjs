@@ -13,15 +13,16 @@ const HUE_BANDS = [
   { name: "skin", hue: 58, width: 22, hueShift: -3, chromaGain: 0.82, lightnessShift: 0.004 },
   { name: "yellow", hue: 102, width: 20, hueShift: -9, chromaGain: 0.88, lightnessShift: -0.01 },
   { name: "green", hue: 142, width: 26, hueShift: 8, chromaGain: 0.72, lightnessShift: -0.035 },
-  { name: "blue", hue: 255, width: 42, hueShift: -17, chromaGain: 0.86, lightnessShift: -0.03 },
+  { name: "blue", hue: 255, width: 42, hueShift: -11, chromaGain: 0.9, lightnessShift: -0.03 },
   { name: "magenta", hue: 330, width: 30, hueShift: 6, chromaGain: 0.85, lightnessShift: -0.02 },
 ];
 const FULL_EFFECT_CHROMA = 0.09;
+const GAMUT_SOFTNESS = 0.06;
 
 /** Oklab offsets around a lightness. */
 const TONE_BANDS = [
   { name: "cool shadows", lightness: 0.25, width: 0.2, a: -0.008, b: -0.01 },
-  { name: "warm highlights", lightness: 0.84, width: 0.24, a: 0.004, b: 0.022 },
+  { name: "warm highlights", lightness: 0.84, width: 0.24, a: 0.006, b: 0.02 },
 ];
 
 // Oklab matrices, as published by Björn Ottosson.
@@ -46,7 +47,6 @@ const LMS_TO_RGB = [
   [-0.0041960863, -0.7034186147, 1.707614701],
 ];
 
-const clampUnit = (value) => Math.min(1, Math.max(0, value));
 const decodeSrgb = (value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
 const encodeSrgb = (value) =>
   value <= 0.0031308 ? value * 12.92 : 1.055 * value ** (1 / 2.4) - 0.055;
@@ -59,9 +59,15 @@ function convertToOklab(rgb) {
   return transformVector(LMS_TO_LAB, lms.map(Math.cbrt));
 }
 
+/** Eases each channel toward 0. A hard clip at the gamut's edge would draw a contour in a sky. */
+function compressGamut(light) {
+  const softness = GAMUT_SOFTNESS * Math.max(...light);
+  return light.map((value) => Math.min(1, (value + Math.hypot(value, softness)) / 2));
+}
+
 function convertFromOklab(lab) {
   const lms = transformVector(LAB_TO_LMS, lab).map((value) => value ** 3);
-  return transformVector(LMS_TO_RGB, lms).map(clampUnit).map(encodeSrgb);
+  return compressGamut(transformVector(LMS_TO_RGB, lms)).map(encodeSrgb);
 }
 
 /** Evaluates the curve by de Casteljau's algorithm. */

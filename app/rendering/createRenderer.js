@@ -20,7 +20,7 @@ import { renderBitmapTiles } from "./renderBitmapTiles";
 import { withDisposal } from "./withDisposal";
 
 // 8 MB. An export holds two strips and two tiles of at most this size.
-export const TILE_SIZE = { width: MAX_TEXTURE_SIZE, height: 512 };
+const TILE_SIZE = { width: MAX_TEXTURE_SIZE, height: 512 };
 const SCRATCH_SIZE = { width: 1536, height: 1536 };
 const THUMBNAIL_QUALITY = 88;
 

@@ -6,7 +6,7 @@ const { addLut, renderColors } = createRenderingFixture();
 const LOG_SPACE_KEYS = INPUT_SPACES.filter(({ isLog }) => isLog).map(({ key }) => key);
 
 /** Returns the 10-bit code value that the LUT receives for gray `level`, near `expectedCode`. */
-async function readCodeValue(inputSpaceKey, level, expectedCode) {
+async function readCodeValue(inputSpaceKey, level, expectedCode, exposureEv = 0) {
   // An identity table over 51 code values, so five 8-bit steps of output are one code value.
   const firstCode = expectedCode - 25;
   const domainLines = [
@@ -14,7 +14,7 @@ async function readCodeValue(inputSpaceKey, level, expectedCode) {
     `DOMAIN_MAX ${createGray((firstCode + 51) / 1023).join(" ")}`,
   ];
   const lut = addLut(formatLatticeCube(2, undefined, domainLines), inputSpaceKey);
-  const [[, green]] = await renderColors([createGray(level)], { lut });
+  const [[, green]] = await renderColors([createGray(level)], { lut, exposureEv });
   return firstCode + green / 5;
 }
 
@@ -31,10 +31,9 @@ describe.each([
     expect(await readCodeValue(key, 0, blackCode)).toBeCloseTo(blackCode, 0);
   });
 
-  // Gray 118 is a reflectance of 18.1%, which is up to one code value above 18%.
   test(`encodes middle gray as its published code value ${middleGrayCode}`, async () => {
-    const code = await readCodeValue(key, 118, middleGrayCode);
-    expect(Math.abs(code - middleGrayCode)).toBeLessThan(1);
+    const code = await readCodeValue(key, 255, middleGrayCode, Math.log2(0.18));
+    expect(Math.abs(code - middleGrayCode)).toBeLessThan(0.7);
   });
 });
 

@@ -1,13 +1,10 @@
+import { encodeBitmapFile } from "../../test/helpers/bitmapFiles";
 import {
   createLampImage,
   createPixelImage,
   getImageDifference,
 } from "../../test/helpers/pixelImages";
-import {
-  createRenderingFixture,
-  encodeBitmapFile,
-  formatLatticeCube,
-} from "../../test/helpers/renderingFixture";
+import { createRenderingFixture, formatLatticeCube } from "../../test/helpers/renderingFixture";
 import { NEUTRAL_VALUES } from "../utils/edit/editValues";
 
 const { addLut, fileSystem, renderer, renderImage } = createRenderingFixture();
@@ -38,6 +35,6 @@ test("an aborted signal rejects with ERR_ABORTED", async () => {
 test("a truncated input file rejects with ERR_PHOTO_DECODE", async () => {
   const [inputUri, outputUri] = ["truncated.bmp", "unused.bmp"].map(fileSystem.getCacheUri);
   await fileSystem.writeBytes(inputUri, encodeBitmapFile(createLampImage(48, 32)).subarray(0, -4));
-  const job = { inputUri, outputUri, values: NEUTRAL_VALUES, lut: null };
+  const job = { inputUri, outputUri, values: { ...NEUTRAL_VALUES, tint: 1 }, lut: null };
   await expect(renderer.renderBitmapFile(job)).rejects.toMatchObject({ code: "ERR_PHOTO_DECODE" });
 });

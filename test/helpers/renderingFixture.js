@@ -1,19 +1,11 @@
 import { createRenderer } from "../../app/rendering/createRenderer";
-import { BITMAP_HEADER_LENGTH, encodeBitmapHeader } from "../../app/utils/bitmap/bitmapHeader";
 import { createId } from "../../app/utils/createId";
 import { NEUTRAL_VALUES } from "../../app/utils/edit/editValues";
 import { createRasterImage } from "../../app/rendering/images";
 import { withDisposal } from "../../app/rendering/withDisposal";
 import { createMemoryFileSystem } from "../fakes/createMemoryFileSystem";
+import { decodeBitmapFile, encodeBitmapFile } from "./bitmapFiles";
 import { createPixelImage, getPixel } from "./pixelImages";
-
-function swapRedAndBlue(image) {
-  return createPixelImage(image.width, image.height, (x, y) => getPixel(image, x, y).reverse());
-}
-
-export function encodeBitmapFile(image) {
-  return Buffer.concat([encodeBitmapHeader(image), swapRedAndBlue(image).pixels]);
-}
 
 /** Returns the text of a 3D cube whose value at each lattice point is `mapColor([r, g, b])`. */
 export function formatLatticeCube(size, mapColor = (color) => color, headerLines = []) {
@@ -24,9 +16,9 @@ export function formatLatticeCube(size, mapColor = (color) => color, headerLines
 }
 
 /** The real renderer on a file system in memory. Images are those of pixelImages.js. */
-export function createRenderingFixture(services = {}) {
-  const fileSystem = services.fileSystem ?? createMemoryFileSystem();
-  const renderer = createRenderer({ ...services, fileSystem });
+export function createRenderingFixture() {
+  const fileSystem = createMemoryFileSystem();
+  const renderer = createRenderer({ fileSystem });
   const writeDocument = (path, bytes) =>
     fileSystem.files.set(fileSystem.getDocumentUri(path), new Uint8Array(bytes));
 
@@ -36,8 +28,7 @@ export function createRenderingFixture(services = {}) {
     const values = { ...NEUTRAL_VALUES, ...changes };
     await fileSystem.writeBytes(inputUri, encodeBitmapFile(image));
     await renderer.renderBitmapFile({ inputUri, outputUri, values, lut, maxTileSize, signal });
-    const pixels = (await fileSystem.readBytes(outputUri)).subarray(BITMAP_HEADER_LENGTH);
-    return swapRedAndBlue({ ...image, pixels });
+    return decodeBitmapFile(await fileSystem.readBytes(outputUri));
   }
 
   return {

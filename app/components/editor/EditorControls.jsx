@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRuntime } from "../../hooks/useRuntime";
 import { commitEdit } from "../../operations/editor/editHistory";
+import { spacing } from "../../theme";
 import AdjustmentTabs from "./AdjustmentTabs";
 import styles from "./EditorControls.styles";
 import EditorToolbar from "./EditorToolbar";
@@ -24,7 +25,7 @@ export default function EditorControls({ photo, settings, onDrag, onOpenLibrary 
   const pickerProps = { photo, settings, onSelect: selectLut, onOpenLibrary };
 
   return (
-    <View style={{ paddingBottom: insets.bottom }}>
+    <View style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}>
       <View aria-hidden={isGridOpen}>
         <EditorToolbar settings={settings} />
         <View style={styles.strip}>

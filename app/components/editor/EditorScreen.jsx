@@ -48,7 +48,7 @@ export default function EditorScreen({ navigation, route: { params } }) {
             settings={settings}
             index={index}
             photoCount={photos.length}
-            onSelectIndex={showPhotoAt}
+            onIndexChange={showPhotoAt}
           />
         )}
         <MessageStack />

@@ -11,13 +11,14 @@ import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import { CARD_WIDTH } from "./CardFrame.styles";
 import ChipButton from "./ChipButton";
+import ImportPrompt from "./ImportPrompt";
 import LutCard from "./LutCard";
 import styles, { GRID_PADDING } from "./LutGrid.styles";
 
 /** Every LUT as a grid over the controls, so the preview stays in view while choosing. */
 export default function LutGrid({ onClose, onOpenLibrary, ...cardProps }) {
   const insets = useSafeAreaInsets();
-  const { choices, initialIndex } = useLutChoices(cardProps.settings.lutId);
+  const { choices, initialIndex, hasImportedLuts } = useLutChoices(cardProps.settings.lutId);
   const columnCount = Math.floor((useWindowDimensions().width - 2 * GRID_PADDING) / CARD_WIDTH);
   useBackButton(onClose, useIsFocused());
 
@@ -47,6 +48,7 @@ export default function LutGrid({ onClose, onOpenLibrary, ...cardProps }) {
           initialScrollIndex={
             initialIndex >= 2 * columnCount ? initialIndex - columnCount : undefined
           }
+          ListFooterComponent={!hasImportedLuts && <ImportPrompt onPress={onOpenLibrary} />}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
         />
       </View>

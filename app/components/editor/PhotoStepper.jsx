@@ -1,23 +1,30 @@
 import { View } from "react-native";
+import Icon from "../common/Icon";
+import Touchable from "../common/Touchable";
 import styles from "./PhotoStepper.styles";
-import SquareButton from "./SquareButton";
 
-/** Changes photo without a swipe. */
+const STEPS = [
+  { offset: -1, icon: "chevron-back", label: "Previous photo" },
+  { offset: 1, icon: "chevron-forward", label: "Next photo" },
+];
+
+/** Changes photo without a swipe, from the preview's lower corners, which most photos leave free. */
 export default function PhotoStepper({ index, photoCount, onSelectIndex }) {
   return (
     <View style={styles.row}>
-      <SquareButton
-        icon="chevron-back"
-        label="Previous photo"
-        isDisabled={index === 0}
-        onPress={() => onSelectIndex(index - 1)}
-      />
-      <SquareButton
-        icon="chevron-forward"
-        label="Next photo"
-        isDisabled={index === photoCount - 1}
-        onPress={() => onSelectIndex(index + 1)}
-      />
+      {STEPS.map(({ offset, icon, label }) => (
+        <Touchable
+          key={offset}
+          aria-label={label}
+          isDisabled={index + offset < 0 || index + offset >= photoCount}
+          onPress={() => onSelectIndex(index + offset)}
+          style={styles.target}
+        >
+          <View style={styles.circle}>
+            <Icon name={icon} size={18} color="textSecondary" />
+          </View>
+        </Touchable>
+      ))}
     </View>
   );
 }

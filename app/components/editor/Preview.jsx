@@ -19,7 +19,7 @@ export default function Preview({
   settings,
   index,
   photoCount,
-  onSelectIndex,
+  onIndexChange,
 }) {
   const comparison = useComparison(settings);
   const { isOriginalShown } = comparison;
@@ -34,8 +34,8 @@ export default function Preview({
     },
     [setZoom],
   );
-  const zoom = useZoom(photo.id, handleZoomSettle);
-  const pager = usePager({ index, pageCount: photoCount, onSelectIndex });
+  const zoom = useZoom({ photoId: photo.id, boxSize, onSettle: handleZoomSettle });
+  const pager = usePager({ initialIndex: index, pageCount: photoCount, onIndexChange });
 
   useImperativeHandle(ref, () => ({
     previewChanges(changes) {
@@ -57,12 +57,12 @@ export default function Preview({
       <PreviewStatus status={session.status} onRetry={session.retryLoading} />
       <View style={styles.topControls}>
         <CompareButton comparison={comparison} />
-        {photoCount > 1 && (
-          <PhotoStepper index={index} photoCount={photoCount} onSelectIndex={onSelectIndex} />
+        {zoomScale > 1 && (
+          <Badge label={`${zoomScale.toFixed(1)}×`} variant="overlay" style={styles.zoomBadge} />
         )}
       </View>
-      {zoomScale > 1 && (
-        <Badge label={`${zoomScale.toFixed(1)}×`} variant="overlay" style={styles.zoomBadge} />
+      {photoCount > 1 && (
+        <PhotoStepper index={index} photoCount={photoCount} onSelectIndex={pager.goToIndex} />
       )}
     </>
   );

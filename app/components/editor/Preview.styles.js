@@ -6,10 +6,11 @@ export default StyleSheet.create({
     position: "absolute",
     top: spacing.xs,
     right: spacing.md,
-    left: spacing.md,
+    left: spacing.xs,
     flexDirection: "row",
+    alignItems: "center",
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  zoomBadge: { position: "absolute", right: spacing.lg, bottom: spacing.sm, pointerEvents: "none" },
+  zoomBadge: { pointerEvents: "none" },
 });

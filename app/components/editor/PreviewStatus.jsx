@@ -23,7 +23,7 @@ const FAILURES_BY_CODE = {
 
 const DEFAULT_FAILURE = {
   title: "This photo can’t be opened",
-  advice: "Its file may be damaged. Your settings are safe.",
+  advice: "Its file may be damaged.\nYour settings are safe.",
   canRetry: true,
 };
 

@@ -13,5 +13,5 @@ export function useLutChoices(selectedLutId) {
     [luts],
   );
   const [initialIndex] = useState(() => choices.findIndex(({ id }) => id === selectedLutId));
-  return { choices, initialIndex };
+  return { choices, initialIndex, hasImportedLuts: luts.some((lut) => !lut.isBuiltIn) };
 }

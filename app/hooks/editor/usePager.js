@@ -1,30 +1,33 @@
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { motion } from "../../theme";
 import { getSwipeTarget, resistOverscroll } from "../../utils/geometry/paging";
 
 const TIMING = { duration: motion.enterDuration, easing: Easing.out(Easing.cubic) };
 
 /**
- * The animated `position` of the row of photos, and the worklets of a swipe. Distances are in
- * pages. `onSelectIndex` must be memoized.
+ * The animated `position` of the row of photos, in pages, and the worklets of a swipe. The UI thread
+ * owns the index, so quick swipes need not wait for React: change it only with `goToIndex`.
+ * `onIndexChange` must be memoized.
  */
-export function usePager({ index, pageCount, onSelectIndex }) {
-  const position = useSharedValue(index);
-  // Ahead of `index` until React has rendered, so a quick second swipe starts from the right page.
-  const targetIndex = useSharedValue(index);
+export function usePager({ initialIndex, pageCount, onIndexChange }) {
+  const position = useSharedValue(initialIndex);
+  const index = useSharedValue(initialIndex);
   const swipeStart = useSharedValue(null);
 
-  useEffect(() => {
-    if (targetIndex.get() === index) return;
-    targetIndex.set(index);
-    position.set(withTiming(index, TIMING));
-  }, [index, position, targetIndex]);
+  return useMemo(() => {
+    const settleAt = (nextIndex) => {
+      "worklet";
+      if (nextIndex !== index.get()) scheduleOnRN(onIndexChange, nextIndex);
+      swipeStart.set(null);
+      index.set(nextIndex);
+      position.set(withTiming(nextIndex, TIMING));
+    };
 
-  return useMemo(
-    () => ({
+    return {
       position,
+      goToIndex: (nextIndex) => scheduleOnUI(settleAt, nextIndex),
       startSwipe: () => {
         "worklet";
         swipeStart.set(position.get());
@@ -36,20 +39,13 @@ export function usePager({ index, pageCount, onSelectIndex }) {
       },
       cancelSwipe: () => {
         "worklet";
-        swipeStart.set(null);
-        position.set(withTiming(targetIndex.get(), TIMING));
+        settleAt(index.get());
       },
-      endSwipe: (velocity) => {
+      endSwipe: (distance, velocity) => {
         "worklet";
         if (swipeStart.get() === null) return;
-        const swipe = { startIndex: targetIndex.get(), position: position.get(), velocity };
-        const nextIndex = getSwipeTarget({ ...swipe, pageCount });
-        swipeStart.set(null);
-        targetIndex.set(nextIndex);
-        position.set(withTiming(nextIndex, TIMING));
-        scheduleOnRN(onSelectIndex, nextIndex);
+        settleAt(getSwipeTarget({ startIndex: index.get(), distance, velocity, pageCount }));
       },
-    }),
-    [position, targetIndex, swipeStart, pageCount, onSelectIndex],
-  );
+    };
+  }, [position, index, swipeStart, pageCount, onIndexChange]);
 }

@@ -2,11 +2,19 @@ import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { getPageWidth } from "../../utils/geometry/paging";
 import { getFitRect } from "../../utils/geometry/sizes";
-import { clampZoom, DOUBLE_TAP_SCALE, zoomAroundPoint } from "../../utils/geometry/zoom";
+import { clampZoom, DOUBLE_TAP_SCALE, UNZOOMED, zoomAroundPoint } from "../../utils/geometry/zoom";
 
 // A drag that starts this close to a side of the screen belongs to the system's back gesture.
 const EDGE_WIDTH = 24;
 const MAX_TAP_DISTANCE = 24;
+// A smaller zoom is hard to see, yet would turn swipes into pans.
+const MIN_SETTLED_SCALE = 1.1;
+
+function settleZoom(zoom) {
+  "worklet";
+  const value = zoom.getValue();
+  zoom.settleAt(value.scale < MIN_SETTLED_SCALE ? UNZOOMED : value);
+}
 
 function createDoubleTap(zoom, frame) {
   return Gesture.Tap()
@@ -32,7 +40,7 @@ function createPinch(zoom, pager, frame) {
     })
     .onEnd(() => {
       "worklet";
-      zoom.settleAt(zoom.getValue());
+      settleZoom(zoom);
     });
 }
 
@@ -52,10 +60,10 @@ function createPan(zoom, pager, frame) {
       if (scale > 1) zoom.setValue(clampZoom({ scale, x: x + changeX, y: y + changeY }, frame));
       else pager.moveSwipe(-translationX / pageWidth);
     })
-    .onEnd(({ velocityX }, isSuccess) => {
+    .onEnd(({ translationX, velocityX }, isSuccess) => {
       "worklet";
-      if (zoom.getValue().scale > 1) zoom.settleAt(zoom.getValue());
-      if (isSuccess) pager.endSwipe(-velocityX / pageWidth);
+      settleZoom(zoom);
+      if (isSuccess) pager.endSwipe(-translationX / pageWidth, -velocityX / pageWidth);
       else pager.cancelSwipe();
     });
 }

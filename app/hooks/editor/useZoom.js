@@ -7,10 +7,10 @@ import { UNZOOMED } from "../../utils/geometry/zoom";
 const TIMING = { duration: motion.enterDuration };
 
 /**
- * The preview's zoom, as worklets over shared values. It resets when `photoId` changes.
+ * The preview's zoom, as worklets over shared values. It resets with `photoId` or `boxSize`.
  * `onSettle(zoom)` must be memoized, and runs on the JavaScript thread after `settleAt`.
  */
-export function useZoom(photoId, onSettle) {
+export function useZoom({ photoId, boxSize, onSettle }) {
   const scale = useSharedValue(UNZOOMED.scale);
   const x = useSharedValue(UNZOOMED.x);
   const y = useSharedValue(UNZOOMED.y);
@@ -41,7 +41,7 @@ export function useZoom(photoId, onSettle) {
     [scale, x, y, onSettle],
   );
 
-  useEffect(() => scheduleOnUI(zoom.settleAt, UNZOOMED), [zoom, photoId]);
+  useEffect(() => scheduleOnUI(zoom.settleAt, UNZOOMED), [zoom, photoId, boxSize]);
 
   return zoom;
 }

@@ -1,8 +1,9 @@
 import pLimit from "p-limit";
+import { shallow } from "zustand/vanilla/shallow";
 import { yieldToEventLoop } from "../../utils/async/yieldToEventLoop";
 import { areEditValuesEqual } from "../../utils/edit/editValues";
 import { getFitRect, getLongEdge } from "../../utils/geometry/sizes";
-import { getVisibleRegion } from "../../utils/geometry/zoom";
+import { getVisibleRegion, UNZOOMED } from "../../utils/geometry/zoom";
 
 // Halation is computed from the screen image, and matches the export from about this size.
 const MIN_IMAGE_SIZE = 1024;
@@ -17,6 +18,7 @@ export function createPreviewPage({ renderer, photo, boxSize, pixelRatio, onChan
   // Images are replaced under the same lock as renders, so none is disposed while it is drawn.
   const lock = pLimit(1);
   const lifetime = new AbortController();
+  let requestedZoom = UNZOOMED;
   let detailRequest = null;
   let isRenderQueued = false;
   let edit = null;
@@ -93,6 +95,9 @@ export function createPreviewPage({ renderer, photo, boxSize, pixelRatio, onChan
 
     /** Rejects when the detail cannot be decoded; the screen-sized image then stays. */
     async setZoom(zoom) {
+      // A pinch and its simultaneous pan both report their end.
+      if (shallow(zoom, requestedZoom)) return;
+      requestedZoom = zoom;
       detailRequest?.abort();
       if (zoom.scale === 1) return replaceDetail(null);
       detailRequest = new AbortController();

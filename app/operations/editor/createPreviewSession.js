@@ -35,7 +35,7 @@ export function createPreviewSession(runtime, { boxSize, pixelRatio, onPicture, 
     if (status !== previousStatus) onStatus(status);
   }
 
-  function openPage(photo) {
+  function ensurePage(photo) {
     if (!pagesByPhotoId.has(photo.id)) {
       const options = { renderer, photo, boxSize, pixelRatio, onChange: publishRow };
       pagesByPhotoId.set(photo.id, createPreviewPage(options));
@@ -47,7 +47,7 @@ export function createPreviewSession(runtime, { boxSize, pixelRatio, onPicture, 
     return page;
   }
 
-  function closeOtherPages(keptPages) {
+  function disposeOtherPages(keptPages) {
     for (const [photoId, page] of pagesByPhotoId) {
       if (keptPages.includes(page)) continue;
       pagesByPhotoId.delete(photoId);
@@ -59,11 +59,11 @@ export function createPreviewSession(runtime, { boxSize, pixelRatio, onPicture, 
     const photos = database.photos.getAll();
     const index = photos.findIndex((photo) => photo.id === view.photoId);
     if (index === -1) return;
-    // The current photo is opened first, so that it is decoded first.
-    openPage(photos[index]);
+    // The current page is created first, so that it is decoded first.
+    ensurePage(photos[index]);
     const firstPageIndex = Math.max(0, index - 1);
-    row = { firstPageIndex, pages: photos.slice(firstPageIndex, index + 2).map(openPage) };
-    closeOtherPages(row.pages);
+    row = { firstPageIndex, pages: photos.slice(firstPageIndex, index + 2).map(ensurePage) };
+    disposeOtherPages(row.pages);
     publishRow();
   }
 
@@ -101,7 +101,7 @@ export function createPreviewSession(runtime, { boxSize, pixelRatio, onPicture, 
 
     dispose() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      closeOtherPages([]);
+      disposeOtherPages([]);
     },
   };
 }

@@ -13,6 +13,7 @@ const VARIANTS = Object.keys(THUMBNAIL_VARIANTS);
 export function createThumbnailCache({ services: { fileSystem, system }, renderer }) {
   const queue = createRequestQueue();
   const indexes = Object.fromEntries(VARIANTS.map((variant) => [variant, createIndex(variant)]));
+  let latestWrite = Promise.resolve();
 
   function createIndex(variant) {
     return new LRUCache({
@@ -60,8 +61,13 @@ export function createThumbnailCache({ services: { fileSystem, system }, rendere
       indexes[thumbnail.variant].get(getThumbnailPath(thumbnail)) === true,
 
     /** Queues `thumbnail` for rendering and returns a function that cancels the request. */
-    requestThumbnail: (thumbnail, { isVisible, onSuccess, onFailure }) =>
-      queue.addRequest({ run: () => writeThumbnail(thumbnail), isVisible, onSuccess, onFailure }),
+    requestThumbnail(thumbnail, { isVisible, onSuccess, onFailure }) {
+      function run() {
+        latestWrite = writeThumbnail(thumbnail);
+        return latestWrite;
+      }
+      return queue.addRequest({ run, isVisible, onSuccess, onFailure });
+    },
 
     /** Unindexes a file that failed to load: the operating system purges the cache at any time. */
     invalidateThumbnail(thumbnail) {
@@ -69,6 +75,8 @@ export function createThumbnailCache({ services: { fileSystem, system }, rendere
     },
 
     async deletePhotoThumbnails(photoIds) {
+      // A write in progress would leave a picture of a removed photo behind.
+      await Promise.allSettled([latestWrite]);
       for (const variant of VARIANTS) {
         const prefixes = new Set(photoIds.map((photoId) => getPhotoPrefix(variant, photoId)));
         for (const path of [...indexes[variant].keys()]) {

@@ -9,7 +9,7 @@ uniform float planeHeight;
 uniform float gridTop;
 uniform float columnCount;
 
-// Samples arrive as half floats, so each is rounded back to its byte.
+// Samples arrive as 16-bit floats, so each is rounded back to its byte.
 float3 readHighBytes(float2 texel) {
   return floor(float3(nearestTexels.eval(texel + 0.5).rgb) * 255.0 + 0.5);
 }

@@ -16,10 +16,11 @@ export function resistOverscroll(position, pageCount) {
   return boundedPosition + (position - boundedPosition) * OVERSCROLL_RESISTANCE;
 }
 
-/** Returns the index on which a swipe from `startIndex` settles: at most one page away. */
-export function getSwipeTarget({ startIndex, position, velocity, pageCount }) {
+/** Returns the index on which a drag of `distance` settles: its own, or the one it moved toward. */
+export function getSwipeTarget({ startIndex, distance, velocity, pageCount }) {
   "worklet";
-  const distance = position + velocity * MOMENTUM_SECONDS - startIndex;
-  const step = Math.abs(distance) < TURN_THRESHOLD ? 0 : Math.sign(distance);
+  const direction = Math.sign(distance);
+  const projectedDistance = (distance + velocity * MOMENTUM_SECONDS) * direction;
+  const step = projectedDistance < TURN_THRESHOLD ? 0 : direction;
   return Math.min(pageCount - 1, Math.max(0, startIndex + step));
 }

@@ -1,0 +1,40 @@
+import { getPreviewBox, openEditor } from "./editorHelpers";
+import { createPngFile, expect, getButton, test } from "./helpers";
+
+const PHOTOS = [
+  createPngFile({ name: "portrait.png", width: 64, height: 96 }),
+  createPngFile({ name: "landscape.png", width: 96, height: 64 }),
+  createPngFile({ name: "panorama.png", width: 480, height: 40 }),
+];
+
+test("the preview box keeps its frame for every photo, tab, notice and the grid", async ({
+  page,
+}) => {
+  await openEditor(page, PHOTOS);
+  const expectedFrame = await getPreviewBox(page).boundingBox();
+  const controls = [
+    page.getByRole("tab", { name: "Light" }),
+    getButton(page, "Next photo"),
+    page.getByRole("tab", { name: "Film" }),
+    getButton(page, "Next photo"),
+    getButton(page, "Copy settings"),
+    getButton(page, "Show all LUTs"),
+  ];
+  for (const control of controls) {
+    await control.tap();
+    expect(await getPreviewBox(page).boundingBox()).toEqual(expectedFrame);
+  }
+});
+
+test("the next photo keeps the tab and the strip's position", async ({ page }) => {
+  await openEditor(page, PHOTOS, { luts: 4 });
+  await page.getByRole("tab", { name: "Film" }).tap();
+  const lastCard = getButton(page, "Import LUTs");
+  await lastCard.scrollIntoViewIfNeeded();
+  const expectedFrame = await lastCard.boundingBox();
+
+  await getButton(page, "Next photo").tap();
+  await expect(page.getByText("2 of 3")).toBeVisible();
+  await expect(page.getByRole("tab", { selected: true })).toHaveText(/Film/);
+  expect(await lastCard.boundingBox()).toEqual(expectedFrame);
+});
