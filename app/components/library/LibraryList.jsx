@@ -14,7 +14,7 @@ import NoLutsFound from "./NoLutsFound";
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 
-export default function LibraryList({ browser, isGrid, source, onOpenLut, onDeletePack }) {
+export default function LibraryList({ browser, isGrid, source, onOpenLut, onOpenPack }) {
   const { luts, filter, query, hasImportedLuts } = browser;
   const isGrouped = filter !== RECENT_FILTER;
   const showsWholePacks = query === null && filter !== FAVORITES_FILTER;
@@ -30,8 +30,8 @@ export default function LibraryList({ browser, isGrid, source, onOpenLut, onDele
   function renderItem({ item }) {
     if (item.type === "header") {
       const { packName } = item.section;
-      const onDelete = packName && showsWholePacks ? () => onDeletePack(packName) : undefined;
-      return <LibrarySectionHeader section={item.section} onDelete={onDelete} />;
+      const onOpenOptions = packName && showsWholePacks ? () => onOpenPack(packName) : undefined;
+      return <LibrarySectionHeader section={item.section} onOpenOptions={onOpenOptions} />;
     }
     if (isGrid) return <LutTileRow luts={item.luts} source={source} onOpen={onOpenLut} />;
     return (

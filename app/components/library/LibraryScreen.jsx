@@ -10,13 +10,13 @@ import Header from "../common/Header";
 import IconButton from "../common/IconButton";
 import MessageStack from "../common/MessageStack";
 import Screen from "../common/Screen";
-import DeletePackSheet from "./DeletePackSheet";
 import ImportBar from "./ImportBar";
 import ImportResultSheet from "./ImportResultSheet";
 import LibraryList from "./LibraryList";
 import styles from "./LibraryScreen.styles";
 import LutFilterBar from "./LutFilterBar";
 import LutSheet from "./LutSheet";
+import PackSheet from "./PackSheet";
 
 /** With the route parameter `photoId`, LUTs are shown on that photo and can be applied to it. */
 export default function LibraryScreen({ navigation, route: { params } }) {
@@ -57,7 +57,7 @@ export default function LibraryScreen({ navigation, route: { params } }) {
             browser={browser}
             source={source}
             onOpenLut={(lutId) => openSheet({ lutId })}
-            onDeletePack={(packName) => openSheet({ packName })}
+            onOpenPack={(packName) => openSheet({ packName })}
           />
           <MessageStack />
         </View>
@@ -72,7 +72,7 @@ export default function LibraryScreen({ navigation, route: { params } }) {
           onClose={closeSheet}
         />
       )}
-      {sheet?.packName && <DeletePackSheet packName={sheet.packName} onClose={closeSheet} />}
+      {sheet?.packName && <PackSheet packName={sheet.packName} onClose={closeSheet} />}
       {sheet === null && <ImportResultSheet />}
     </>
   );

@@ -1,11 +1,10 @@
 import { View } from "react-native";
-import { formatCount } from "../../utils/text/formatCount";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import styles from "./LibrarySectionHeader.styles";
 
-export default function LibrarySectionHeader({ section: { title, luts }, onDelete }) {
+export default function LibrarySectionHeader({ section: { title, luts }, onOpenOptions }) {
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
@@ -20,13 +19,17 @@ export default function LibrarySectionHeader({ section: { title, luts }, onDelet
         </AppText>
         {luts.length > 1 && (
           <AppText variant="caption" color="textTertiary">
-            {formatCount(luts.length, "LUT")}
+            {luts.length.toLocaleString("en-GB")}
           </AppText>
         )}
       </View>
-      {onDelete && (
-        <Touchable aria-label={`Delete pack ${title}`} onPress={onDelete} style={styles.button}>
-          <Icon name="trash" size={18} color="textTertiary" />
+      {onOpenOptions && (
+        <Touchable
+          aria-label={`Options for ${title}`}
+          onPress={onOpenOptions}
+          style={styles.button}
+        >
+          <Icon name="ellipsis-horizontal" isFilled size={18} color="textSecondary" />
         </Touchable>
       )}
     </View>

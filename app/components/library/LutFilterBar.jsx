@@ -1,6 +1,6 @@
-import { ScrollView, View } from "react-native";
-import { useRuntime } from "../../hooks/useRuntime";
+import { View } from "react-native";
 import FilterChip from "./FilterChip";
+import FilterChipRow from "./FilterChipRow";
 import styles from "./LutFilterBar.styles";
 import LutSearchField from "./LutSearchField";
 
@@ -9,40 +9,16 @@ import LutSearchField from "./LutSearchField";
  * the library holds only the starter.
  */
 export default function LutFilterBar({ browser }) {
-  const { haptics } = useRuntime().services;
-  const { filters, filter, query, setQuery } = browser;
+  const { hasImportedLuts, filters, filter, selectFilter, query, setQuery } = browser;
 
-  function selectFilter(key) {
-    haptics.playSelection();
-    browser.selectFilter(key);
-  }
-
-  if (!browser.hasImportedLuts) return null;
+  if (!hasImportedLuts) return null;
   if (query !== null) {
     return <LutSearchField query={query} onChange={setQuery} onCancel={() => setQuery(null)} />;
   }
   return (
     <View style={styles.bar}>
       <FilterChip icon="search" aria-label="Search LUTs" onPress={() => setQuery("")} />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Filter"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.filters}
-      >
-        {filters.map(({ key, label, icon }) => (
-          <FilterChip
-            key={key}
-            role="radio"
-            aria-checked={key === filter.key}
-            isSelected={key === filter.key}
-            icon={icon}
-            label={label}
-            onPress={() => selectFilter(key)}
-          />
-        ))}
-      </ScrollView>
+      <FilterChipRow filters={filters} selectedKey={filter.key} onSelect={selectFilter} />
     </View>
   );
 }

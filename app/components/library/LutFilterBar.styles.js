@@ -3,5 +3,4 @@ import { sizes, spacing } from "../../theme";
 
 export default StyleSheet.create({
   bar: { height: sizes.touchTarget, flexDirection: "row", gap: 6, paddingLeft: spacing.lg },
-  filters: { gap: 6, paddingRight: spacing.lg },
 });

@@ -8,6 +8,7 @@ import {
   readTitle,
 } from "./cubeHeader";
 import { parseNumbers } from "./parseNumbers";
+import { expandVideoRange } from "./videoRange";
 
 /**
  * @typedef {object} LutTable
@@ -133,8 +134,10 @@ export function createCubeParser() {
     const curves = getTable("1D", values.subarray(0, curveValueCount));
     const lattice = getTable("3D", values.subarray(curveValueCount));
     const { title, comments } = header;
-    if (lattice === null) return { kind: "1D", title, comments, ...curves, shaper: null };
-    return { kind: "3D", title, comments, ...lattice, shaper: curves };
+    const tables = lattice
+      ? { kind: "3D", ...lattice, shaper: curves }
+      : { kind: "1D", ...curves, shaper: null };
+    return expandVideoRange({ title, comments, ...tables }, header);
   }
 
   return { push, finish };

@@ -10,6 +10,8 @@ const ARGUMENT_COUNTS = {
   LUT_3D_INPUT_RANGE: 2,
   DOMAIN_MIN: 3,
   DOMAIN_MAX: 3,
+  LUT_IN_VIDEO_RANGE: 0,
+  LUT_OUT_VIDEO_RANGE: 0,
 };
 const UNIT_DOMAIN = { domainMin: [0, 0, 0], domainMax: [1, 1, 1] };
 const MAX_COMMENT_COUNT = 50;
@@ -34,7 +36,10 @@ export function readTitle(header, line) {
 
 /** Ignores an unknown `keyword`: many tools write their own. */
 export function readKeyword(header, keyword, fields, lineNumber) {
-  if (!(keyword in ARGUMENT_COUNTS)) return;
+  const [stem] = keyword.split(/\W/);
+  if (!(stem in ARGUMENT_COUNTS)) return;
+  // Ignoring "DOMAIN_MAX: 2 2 2" as unknown would misread the table.
+  if (stem !== keyword) throw new CubeError(`expected a space after ${stem}`, lineNumber);
   const numbers = parseNumbers(fields, ARGUMENT_COUNTS[keyword], lineNumber);
   const previous = header.keywords[keyword];
   if (previous && !areNumbersEqual(previous.numbers, numbers)) {

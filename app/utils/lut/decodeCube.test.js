@@ -96,6 +96,7 @@ test.each([
   ],
   ["a 3D size of 66", "#\nLUT_3D_SIZE 66", "line 2: expected a LUT_3D_SIZE from 2 to 65, found 66"],
   ["a 1D size of 1", "LUT_1D_SIZE 1", "line 1: expected a LUT_1D_SIZE from 2 to 65536, found 1"],
+  ["a colon after a keyword", `DOMAIN_MAX: 2 2 2\n${CURVE}`, "expected a space after DOMAIN_MAX"],
   ["a fractional size", "LUT_3D_SIZE 2.5", "found 2.5"],
   ["two sizes", `LUT_3D_SIZE 3\n${LATTICE}`, "line 2: LUT_3D_SIZE contradicts line 1"],
   ["a short row", "LUT_1D_SIZE 2\n0 0 0\n1 1", "line 3: expected 3 finite numbers, found “1 1”"],

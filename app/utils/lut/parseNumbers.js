@@ -20,6 +20,6 @@ export function parseNumbers(fields, expectedCount, lineNumber) {
       lineNumber,
     );
   }
-  const expectedText = expectedCount === 1 ? "a number" : `${expectedCount} finite numbers`;
+  const expectedText = ["no value", "a number"][expectedCount] ?? `${expectedCount} finite numbers`;
   throw new CubeError(`expected ${expectedText}, found ${quotedText}`, lineNumber);
 }

@@ -21,7 +21,7 @@ const SPACE_PATTERNS = [
 
 // "Vlog" is usually a video blog, unless it is a suffix in one case or the context is technical.
 const VIDEO_BLOG = /Vlog|(vlog|VLOG)(?!$)/g;
-const TECHNICAL_CONTEXT = /panasonic|lumix|varicam|gh\d|gamut|709|srgb|input|log.*log/i;
+const TECHNICAL_CONTEXT = /panasonic|lumix|varicam|gh\d|gamut|709|srgb|input/i;
 const UNSPACED_CONVERSION = /([vd] ?log|log ?c|log3|709|rgb)2(?=\D)|(log ?c?\d?|709|rgb)to/g;
 const LIST_SEPARATOR = /[&+,]|\b(and|or)\b/i;
 
