@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import CompareScreen from "./components/compare/CompareScreen";
 import EditorScreen from "./components/editor/EditorScreen";
 import GalleryScreen from "./components/gallery/GalleryScreen";
 import LibraryScreen from "./components/library/LibraryScreen";
@@ -32,6 +33,7 @@ export default function RootStack() {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="LutLibrary" component={LibraryScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useSelectedPhotos } from "../../hooks/gallery/useSelectedPhotos";
 import { useRuntime } from "../../hooks/useRuntime";
 import { openExportSheet } from "../../operations/export/openExportSheet";
@@ -9,8 +10,15 @@ import styles from "./SelectionBar.styles";
 
 export default function SelectionBar({ onApply, onRemove }) {
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const isEmpty = useSelectedPhotos().length === 0;
   const actions = [
+    {
+      label: "Compare looks",
+      icon: "grid",
+      color: "text",
+      onPress: () => navigation.navigate("Compare"),
+    },
     { label: "Apply settings", icon: "color-wand", color: "text", onPress: onApply },
     { label: "Export", icon: "share", color: "accent", onPress: () => openExportSheet(runtime) },
     { label: "Remove", icon: "trash", color: "danger", onPress: onRemove },

@@ -5,7 +5,7 @@ export default StyleSheet.create({
   bar: { flexDirection: "row", gap: 0, paddingHorizontal: spacing.sm },
   action: {
     flexGrow: 1,
-    minWidth: 76,
+    minWidth: 60,
     height: sizes.button,
     alignItems: "center",
     justifyContent: "center",

@@ -11,7 +11,8 @@ export function computeHistogram(pixels) {
   const binCounts = levelCounts.map(sumIntoBins);
   // A spike of clipped pixels in an end bin would flatten the rest.
   const maxCount = Math.max(1, ...binCounts.flatMap((counts) => counts.slice(1, -1)));
-  const isClipped = (level) => levelCounts.some((counts) => counts[level] >= (MIN_CLIPPED_FRACTION * pixels.length) / 4);
+  const isClipped = (level) =>
+    levelCounts.some((counts) => counts[level] >= (MIN_CLIPPED_FRACTION * pixels.length) / 4);
 
   return {
     channels: binCounts.map((counts) => counts.map((count) => Math.min(1, count / maxCount))),

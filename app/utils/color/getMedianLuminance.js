@@ -11,7 +11,9 @@ export function getMedianLuminance(pixels) {
   const luminances = new Float32Array(pixels.length / 4);
   for (let index = 0, offset = 0; index < luminances.length; index += 1, offset += 4) {
     luminances[index] =
-      redWeight * LINEAR_LEVELS[pixels[offset]] + greenWeight * LINEAR_LEVELS[pixels[offset + 1]] + blueWeight * LINEAR_LEVELS[pixels[offset + 2]];
+      redWeight * LINEAR_LEVELS[pixels[offset]] +
+      greenWeight * LINEAR_LEVELS[pixels[offset + 1]] +
+      blueWeight * LINEAR_LEVELS[pixels[offset + 2]];
   }
   return Math.max(LINEAR_LEVELS[1], luminances.sort()[Math.floor(luminances.length / 2)]);
 }

@@ -2,12 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { useRuntime } from "../../hooks/useRuntime";
 import AppText from "../common/AppText";
+import Badge from "../common/Badge";
 import CheckMark from "../common/CheckMark";
 import Thumbnail from "../common/Thumbnail";
 import Touchable from "../common/Touchable";
-import styles from "./SourcePhotoStrip.styles";
+import styles from "./SourceStrip.styles";
 
-export default function SourcePhotoStrip({ sources, selectedSource, onSelect }) {
+export default function SourceStrip({ sources, selectedSource, onSelect }) {
   const { haptics } = useRuntime().services;
 
   function selectSource(source) {
@@ -20,7 +21,7 @@ export default function SourcePhotoStrip({ sources, selectedSource, onSelect }) 
     return (
       <Touchable
         role="radio"
-        aria-label={source.photo.fileName}
+        aria-label={source.name}
         aria-checked={isSelected}
         onPress={() => selectSource(source)}
         style={[styles.card, isSelected && styles.selectedCard]}
@@ -31,6 +32,9 @@ export default function SourcePhotoStrip({ sources, selectedSource, onSelect }) 
           variant="tile"
           style={styles.thumbnail}
         />
+        {source.kind === "preset" && (
+          <Badge label={source.name} variant="overlay" style={styles.presetName} />
+        )}
         {isSelected && <CheckMark isChecked style={styles.checkMark} />}
       </Touchable>
     );
@@ -47,9 +51,9 @@ export default function SourcePhotoStrip({ sources, selectedSource, onSelect }) 
           color="textTertiary"
           numberOfLines={1}
           ellipsizeMode="middle"
-          style={styles.fileName}
+          style={styles.sourceName}
         >
-          {selectedSource.photo.fileName}
+          {selectedSource.name}
         </AppText>
       </View>
       <View style={styles.strip}>
@@ -57,7 +61,7 @@ export default function SourcePhotoStrip({ sources, selectedSource, onSelect }) 
           horizontal
           data={sources}
           renderItem={renderSource}
-          keyExtractor={(source) => source.photo.id}
+          keyExtractor={(source) => source.id}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.stripContent}
         />

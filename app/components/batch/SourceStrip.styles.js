@@ -9,7 +9,7 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  fileName: { flex: 1, textAlign: "right" },
+  sourceName: { flex: 1, textAlign: "right" },
   strip: { height: 104, marginHorizontal: -spacing.lg },
   stripContent: { paddingHorizontal: spacing.lg },
   card: {
@@ -22,5 +22,6 @@ export default StyleSheet.create({
   },
   selectedCard: { borderColor: colors.accent },
   thumbnail: { flex: 1, borderRadius: radii.thumbnail },
+  presetName: { position: "absolute", right: 5, bottom: 5, left: 5, paddingHorizontal: spacing.xs },
   checkMark: { position: "absolute", top: 6, right: 6 },
 });

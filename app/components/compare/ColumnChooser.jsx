@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLutBrowser } from "../../hooks/library/useLutBrowser";
+import { useRecord } from "../../hooks/useRecord";
+import AppText from "../common/AppText";
+import CardFrame from "../editor/CardFrame";
+import LutFilterBar from "../library/LutFilterBar";
+import LutThumbnail from "../library/LutThumbnail";
+import styles from "./ColumnChooser.styles";
+
+const NONE_CHOICE = { id: null, name: "None" };
+
+/** A strip of LUT cards on `photo`, each a checkbox for one column of the comparison. */
+export default function ColumnChooser({ photo, lutIds, onToggle }) {
+  const insets = useSafeAreaInsets();
+  const browser = useLutBrowser();
+  const settings = useRecord("editSettings", photo.settingsId);
+
+  function renderCard({ item: { id, name } }) {
+    const isChecked = lutIds.includes(id);
+    return (
+      <CardFrame
+        role="checkbox"
+        aria-checked={isChecked}
+        name={name}
+        isSelected={isChecked}
+        onPress={() => onToggle(id)}
+      >
+        <LutThumbnail
+          lutId={id}
+          photo={photo}
+          settings={settings}
+          style={StyleSheet.absoluteFill}
+        />
+      </CardFrame>
+    );
+  }
+
+  return (
+    <View style={[styles.chooser, { paddingBottom: insets.bottom }]}>
+      <LutFilterBar browser={browser} />
+      <View style={styles.strip}>
+        {browser.luts.length === 0 ? (
+          <AppText variant="notice" color="textSecondary" style={styles.emptyText}>
+            No LUTs here. Try another filter or search.
+          </AppText>
+        ) : (
+          <FlashList
+            key={browser.listKey}
+            horizontal
+            data={browser.query ? browser.luts : [NONE_CHOICE, ...browser.luts]}
+            keyExtractor={({ id }) => String(id)}
+            renderItem={renderCard}
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.stripContent}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
