@@ -5,9 +5,15 @@ import {
   openEditor,
   readPreviewColor,
   selectStarterLut,
-  setPercentSlider,
 } from "../e2e/editorHelpers";
-import { capturePixels, createPngFile, expect, getMeanDifference, test } from "../e2e/helpers";
+import {
+  capturePixels,
+  createPngFile,
+  expect,
+  getMeanDifference,
+  setSlider,
+  test,
+} from "../e2e/helpers";
 
 const GRAY = [200, 200, 200];
 
@@ -17,7 +23,7 @@ test("check 5: the starter LUT at intensity 0 shows the original", async ({ page
   await selectStarterLut(page);
   await expectPreviewColor(page).not.toEqual(GRAY);
 
-  await setPercentSlider(page, "Intensity", 0);
+  await setSlider(page, "Intensity", 0);
   await expectPreviewColor(page).toEqual(GRAY);
   const atZeroIntensity = await capturePixels(getPreviewBox(page));
 
@@ -37,7 +43,7 @@ test("check 6: rolloff 100 leaves a black and a mid-shadow pixel identical", asy
   await expectPreviewColor(page, 0.5).toEqual(shadow);
 
   await page.getByRole("tab", { name: "Film" }).tap();
-  await setPercentSlider(page, "Rolloff", 100);
+  await setSlider(page, "Rolloff", 100);
 
   await expectPreviewColor(page, 0.85).toEqual([240, 240, 240]);
   expect(await readPreviewColor(page, 0.15)).toEqual(black);

@@ -1,6 +1,4 @@
-const { addPhotos, decodePixels, expect, getPixel, openApp, setSlider } = require("./helpers");
-
-const PERCENT_RANGE = { min: 0, max: 100 };
+const { addPhotos, decodePixels, expect, getPixel, openApp } = require("./helpers");
 
 const getPreviewBox = (page) => page.getByTestId("preview-box");
 const getCompareButton = (page) => page.getByRole("switch", { name: "Show original" });
@@ -32,7 +30,6 @@ async function readPreviewColor(page, fraction = 0.5) {
 
 const expectPreviewColor = (page, fraction) => expect.poll(() => readPreviewColor(page, fraction));
 const selectStarterLut = (page) => page.getByRole("radio", { name: "Daylight Print" }).tap();
-const setPercentSlider = (page, name, value) => setSlider(page, name, value, PERCENT_RANGE);
 
 module.exports = {
   captureMiddleRow,
@@ -42,5 +39,4 @@ module.exports = {
   openEditor,
   readPreviewColor,
   selectStarterLut,
-  setPercentSlider,
 };

@@ -38,5 +38,5 @@ export default StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },
-  name: { marginTop: 2, letterSpacing: -0.1, textAlign: "center" },
+  name: { marginTop: 2, marginHorizontal: 3, letterSpacing: -0.25, textAlign: "center" },
 });

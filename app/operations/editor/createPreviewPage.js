@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { shallow } from "zustand/vanilla/shallow";
 import { yieldToEventLoop } from "../../utils/async/yieldToEventLoop";
 import { areEditValuesEqual } from "../../utils/edit/editValues";
-import { getFitRect, getLongEdge } from "../../utils/geometry/sizes";
+import { alignToPixels, getFitRect, getLongEdge } from "../../utils/geometry/sizes";
 import { getVisibleRegion, UNZOOMED } from "../../utils/geometry/zoom";
 
 // Halation is computed from the screen image, and matches the export from about this size.
@@ -13,8 +13,8 @@ const MIN_IMAGE_SIZE = 1024;
  * and over it a full-resolution detail while zoomed. `onChange` follows each new picture or error.
  */
 export function createPreviewPage({ renderer, photo, boxSize, pixelRatio, onChange }) {
-  const rect = getFitRect(photo, boxSize);
-  const fittedScale = (rect.width * pixelRatio) / photo.width;
+  const rect = alignToPixels(getFitRect(photo, boxSize), pixelRatio);
+  const fittedScale = (getLongEdge(rect) * pixelRatio) / getLongEdge(photo);
   // Images are replaced under the same lock as renders, so none is disposed while it is drawn.
   const lock = pLimit(1);
   const lifetime = new AbortController();

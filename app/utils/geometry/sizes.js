@@ -24,6 +24,12 @@ export function getFitRect(size, bounds) {
   return { x: (bounds.width - width) / 2, y: (bounds.height - height) / 2, width, height };
 }
 
+/** Rounds `rect` to device pixels. An image drawn between pixels is resampled, and looks soft. */
+export function alignToPixels(rect, pixelRatio) {
+  const alignEntry = ([key, value]) => [key, Math.round(value * pixelRatio) / pixelRatio];
+  return Object.fromEntries(Object.entries(rect).map(alignEntry));
+}
+
 export function getLongEdge({ width, height }) {
   return Math.max(width, height);
 }
