@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayoutSize } from "../../hooks/editor/useLayoutSize";
 import { useRuntime } from "../../hooks/useRuntime";
 import { commitEdit } from "../../operations/editor/editHistory";
 import { spacing } from "../../theme";
@@ -11,10 +12,11 @@ import LutGrid from "./LutGrid";
 import LutStrip from "./LutStrip";
 
 /** Everything below the preview. Its height is constant, and the LUT grid covers it. */
-export default function EditorControls({ photo, settings, onDrag, onOpenLibrary }) {
+export default function EditorControls({ photo, settings, onDrag, onOpenLibrary, onOpenPresets }) {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const [isGridOpen, setIsGridOpen] = useState(false);
+  const [size, handleLayout] = useLayoutSize();
   const commitChanges = (changes) => commitEdit(runtime, settings.id, changes);
 
   function selectLut(lutId) {
@@ -25,15 +27,21 @@ export default function EditorControls({ photo, settings, onDrag, onOpenLibrary 
   const pickerProps = { photo, settings, onSelect: selectLut, onOpenLibrary };
 
   return (
-    <View style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}>
-      <View aria-hidden={isGridOpen}>
-        <EditorToolbar settings={settings} />
+    <>
+      <View
+        aria-hidden={isGridOpen}
+        onLayout={handleLayout}
+        style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}
+      >
+        <EditorToolbar settings={settings} onOpenPresets={onOpenPresets} />
         <View style={styles.strip}>
           {!isGridOpen && <LutStrip {...pickerProps} onExpand={() => setIsGridOpen(true)} />}
         </View>
         <AdjustmentTabs settings={settings} onDrag={onDrag} onCommit={commitChanges} />
       </View>
-      {isGridOpen && <LutGrid {...pickerProps} onClose={() => setIsGridOpen(false)} />}
-    </View>
+      {isGridOpen && (
+        <LutGrid {...pickerProps} height={size?.height} onClose={() => setIsGridOpen(false)} />
+      )}
+    </>
   );
 }

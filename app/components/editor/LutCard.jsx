@@ -1,12 +1,10 @@
 import { StyleSheet } from "react-native";
-import { NEUTRAL_VALUES, pickEditValues } from "../../utils/edit/editValues";
-import Thumbnail from "../common/Thumbnail";
+import LutThumbnail from "../library/LutThumbnail";
 import CardFrame from "./CardFrame";
 
-/** Shows `choice`, a LUT or None, at full intensity on `photo` with its Light values. */
+/** The card of `choice`, which is a LUT or None. */
 export default function LutCard({ choice, photo, settings, onSelect }) {
   const isSelected = choice.id === settings.lutId;
-  const values = { ...NEUTRAL_VALUES, ...pickEditValues(settings, ["light"]), lutId: choice.id };
   return (
     <CardFrame
       role="radio"
@@ -15,12 +13,10 @@ export default function LutCard({ choice, photo, settings, onSelect }) {
       isSelected={isSelected}
       onPress={() => onSelect(choice.id)}
     >
-      {/* The key keeps a recycled cell from showing another LUT's thumbnail. */}
-      <Thumbnail
-        key={choice.id}
+      <LutThumbnail
+        lutId={choice.id}
         photo={photo}
-        values={values}
-        variant="card"
+        settings={settings}
         style={StyleSheet.absoluteFill}
       />
     </CardFrame>

@@ -1,57 +1,64 @@
 import { useIsFocused } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { Keyboard, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { getChoiceKey, useLutChoices } from "../../hooks/editor/useLutChoices";
+import { useLutChoices } from "../../hooks/editor/useLutChoices";
 import { useBackButton } from "../../hooks/useBackButton";
 import { motion } from "../../theme";
 import { formatCount } from "../../utils/text/formatCount";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
-import { CARD_WIDTH } from "./CardFrame.styles";
+import LutFilterBar from "../library/LutFilterBar";
+import NoLutsFound from "../library/NoLutsFound";
 import ChipButton from "./ChipButton";
-import ImportPrompt from "./ImportPrompt";
-import LutCard from "./LutCard";
-import styles, { GRID_PADDING } from "./LutGrid.styles";
+import styles from "./LutGrid.styles";
+import LutGridList from "./LutGridList";
 
-/** Every LUT as a grid over the controls, so the preview stays in view while choosing. */
-export default function LutGrid({ onClose, onOpenLibrary, ...cardProps }) {
+/**
+ * A panel of `height` over the controls, so the preview stays in view while choosing. The keyboard
+ * would cover it, so it fills the screen from the start of typing until a result is chosen.
+ */
+export default function LutGrid({ height, onClose, onOpenLibrary, onSelect, ...cardProps }) {
   const insets = useSafeAreaInsets();
-  const { choices, initialIndex, hasImportedLuts } = useLutChoices(cardProps.settings.lutId);
-  const columnCount = Math.floor((useWindowDimensions().width - 2 * GRID_PADDING) / CARD_WIDTH);
+  const { browser, choices, selectedIndex } = useLutChoices(cardProps.settings.lutId);
+  const [isTyping, setIsTyping] = useState(false);
+  const isFullScreen = isTyping && browser.query !== null;
   useBackButton(onClose, useIsFocused());
+
+  function selectLut(lutId) {
+    Keyboard.dismiss();
+    setIsTyping(false);
+    onSelect(lutId);
+  }
 
   return (
     <Animated.View
       entering={FadeIn.duration(motion.fadeDuration)}
+      aria-modal={isFullScreen}
       onAccessibilityEscape={onClose}
-      style={styles.panel}
+      style={[styles.panel, isFullScreen ? { top: insets.top } : { height }]}
     >
       <View style={styles.header}>
         <AppText role="heading" variant="row" style={styles.title}>
-          {formatCount(choices.length - 1, "LUT")}
+          {formatCount(browser.luts.length, "LUT")}
         </AppText>
         <ChipButton text="LUT library" onPress={onOpenLibrary} />
         <IconButton icon="chevron-down" label="Close LUT grid" onPress={onClose} />
       </View>
-      <View role="radiogroup" aria-label="LUT" style={styles.list}>
-        <FlashList
-          data={choices}
-          numColumns={columnCount}
-          keyExtractor={getChoiceKey}
-          renderItem={({ item }) => (
-            <View style={styles.cell}>
-              <LutCard choice={item} {...cardProps} />
-            </View>
-          )}
-          initialScrollIndex={
-            initialIndex >= 2 * columnCount ? initialIndex - columnCount : undefined
-          }
-          ListFooterComponent={!hasImportedLuts && <ImportPrompt onPress={onOpenLibrary} />}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
+      <LutFilterBar browser={browser} onSearchFocus={() => setIsTyping(true)} />
+      {browser.hasImportedLuts && browser.luts.length === 0 ? (
+        <NoLutsFound browser={browser} />
+      ) : (
+        <LutGridList
+          browser={browser}
+          choices={choices}
+          selectedIndex={selectedIndex}
+          onOpenLibrary={onOpenLibrary}
+          onSelect={selectLut}
+          {...cardProps}
         />
-      </View>
+      )}
     </Animated.View>
   );
 }

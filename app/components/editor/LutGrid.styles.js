@@ -1,10 +1,8 @@
 import { StyleSheet } from "react-native";
 import { colors, spacing } from "../../theme";
 
-export const GRID_PADDING = spacing.sm;
-
 export default StyleSheet.create({
-  panel: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  panel: { position: "absolute", right: 0, bottom: 0, left: 0, backgroundColor: colors.background },
   header: {
     flexDirection: "row",
     alignItems: "center",
@@ -14,6 +12,4 @@ export default StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   title: { flex: 1 },
-  list: { flex: 1, paddingHorizontal: GRID_PADDING },
-  cell: { paddingBottom: spacing.xs },
 });

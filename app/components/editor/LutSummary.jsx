@@ -1,24 +1,40 @@
 import { View } from "react-native";
-import { useRecord } from "../../hooks/useRecord";
+import { useRecords } from "../../hooks/useRecords";
+import { isAdaptable } from "../../utils/lut/adaptation";
+import { formatLocation } from "../../utils/lut/describeLut";
 import AppText from "../common/AppText";
+import FavoriteButton from "../library/FavoriteButton";
+import LutFacts from "../library/LutFacts";
+import LutLocation from "../library/LutLocation";
+import AdaptSwitch from "./AdaptSwitch";
 import styles from "./LutSummary.styles";
 
-function describeLut({ kind, size, isBuiltIn }) {
-  const description = `${kind} LUT · ${size.toLocaleString("en-GB")}-point`;
-  return isBuiltIn ? `${description} · Built-in` : description;
-}
-
-/** The full name and type of the selected LUT. */
+/** The full name, type and origin of the selected LUT, with the switches that belong to it. */
 export default function LutSummary({ lutId }) {
-  const lut = useRecord("luts", lutId);
+  const luts = useRecords("luts");
+  const lut = luts.find(({ id }) => id === lutId);
+
+  if (!lut) {
+    return (
+      <View style={styles.texts}>
+        <AppText variant="row">No LUT</AppText>
+        <AppText variant="notice" color="textSecondary" numberOfLines={1}>
+          Choose a look above.
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.summary}>
-      <AppText variant="row" numberOfLines={2}>
-        {lut ? lut.name : "No LUT"}
-      </AppText>
-      <AppText variant="notice" color="textTertiary" numberOfLines={1}>
-        {lut ? describeLut(lut) : "Choose a look above."}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="row" numberOfLines={2}>
+          {lut.name}
+        </AppText>
+        <LutFacts lut={lut} style={styles.facts} />
+        <LutLocation text={formatLocation([lut.packName, lut.subdirectory])} />
+      </View>
+      {isAdaptable(lut) && <AdaptSwitch lut={lut} />}
+      {luts.length > 1 && <FavoriteButton lut={lut} style={styles.favorite} />}
     </View>
   );
 }

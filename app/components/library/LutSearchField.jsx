@@ -7,7 +7,7 @@ import TextButton from "../common/TextButton";
 import TextField from "../common/TextField";
 import styles from "./LutSearchField.styles";
 
-export default function LutSearchField({ query, onChange, onCancel }) {
+export default function LutSearchField({ query, onChange, onFocus, onCancel }) {
   useBackButton(onCancel, useIsFocused());
   return (
     <View style={styles.bar}>
@@ -25,6 +25,7 @@ export default function LutSearchField({ query, onChange, onCancel }) {
           maxLength={MAX_NAME_LENGTH}
           value={query}
           onChangeText={onChange}
+          onFocus={onFocus}
           style={styles.input}
         />
       </View>

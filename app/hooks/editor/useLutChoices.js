@@ -1,17 +1,18 @@
-import { useMemo, useState } from "react";
-import { useRecords } from "../useRecords";
+import { useMemo } from "react";
+import { useLutBrowser } from "../library/useLutBrowser";
 
 const NONE_CHOICE = { id: null, name: "None" };
 
 export const getChoiceKey = (choice) => choice.id ?? "none";
 
-/** Returns None, the starter and the user's LUTs, and the index of `selectedLutId` at mount. */
+/**
+ * Returns `choices`, which are None and the LUTs of the chosen filter, or the results of a search.
+ * `selectedIndex` is the index of `selectedLutId` among them, or -1.
+ */
 export function useLutChoices(selectedLutId) {
-  const luts = useRecords("luts");
-  const choices = useMemo(
-    () => [NONE_CHOICE, ...[...luts].sort((first, second) => first.sortIndex - second.sortIndex)],
-    [luts],
-  );
-  const [initialIndex] = useState(() => choices.findIndex(({ id }) => id === selectedLutId));
-  return { choices, initialIndex, hasImportedLuts: luts.some((lut) => !lut.isBuiltIn) };
+  const browser = useLutBrowser();
+  const { luts, query } = browser;
+  const choices = useMemo(() => (query ? luts : [NONE_CHOICE, ...luts]), [luts, query]);
+  const selectedIndex = choices.findIndex(({ id }) => id === selectedLutId);
+  return { browser, choices, selectedIndex };
 }

@@ -45,7 +45,7 @@ async function importPack({ page, importLutFiles, tapButtons }) {
   await page.getByText("13 LUTs added").waitFor();
 }
 
-function selectFilter(page, name) {
+function selectOption(page, name) {
   return page.getByRole("radio", { name, exact: true }).tap();
 }
 
@@ -81,12 +81,12 @@ export default {
     await launchWithPhotos(1);
     await importPack(driver);
     await tapButtons("Not now");
-    await selectFilter(page, "Favourites");
+    await selectOption(page, "Favourites");
     await captureState("library-no-favourites");
-    await selectFilter(page, "All");
+    await selectOption(page, "All");
     await tapButtons("Favourite Amber");
     await captureState("library-list-long-name");
-    await selectFilter(page, "Coastal Film");
+    await selectOption(page, "Coastal Film");
     await tapButtons("Show as grid");
     await captureState("library-grid");
     await tapButtons("Options for Coastal Film");
@@ -105,7 +105,7 @@ export default {
     await launchWithPhotos(1);
     await importPack(driver);
     await tapButtons("Adapt for photos", "Show as grid");
-    await selectFilter(page, "Coastal Film");
+    await selectOption(page, "Coastal Film");
     await getLutRows(page, "Amber (2)").tap();
     await page.getByText("8 LUTs adapted").waitFor({ state: "detached" });
     await captureState("library-details");
@@ -116,6 +116,32 @@ export default {
     await page.getByRole("textbox").fill("Harbour");
     await tapButtons("Save");
     await captureState("library-rename");
+  },
+
+  async libraryInEditor(driver) {
+    const { page, launchWithPhotos, captureState, tapButtons, getTile } = driver;
+    await launchWithPhotos(1);
+    await importPack(driver);
+    await tapButtons("Not now", "Back");
+    await getTile(0).tap();
+    await tapButtons("Show all LUTs");
+    await captureState("editor-grid-filters");
+    await selectOption(page, "Favourites");
+    await captureState("editor-grid-no-favourites");
+    await tapButtons("Search LUTs");
+    await page.getByRole("searchbox").fill("sony");
+    await captureState("editor-grid-search");
+    await selectOption(page, "Café Crème (2)");
+    await tapButtons("Close LUT grid", "Favourite Café Crème (2)");
+    await page.getByRole("switch", { name: "Adapt for photos" }).tap();
+    await captureState("editor-log-lut-and-filtered-strip");
+    await tapButtons("Show all LUTs", "LUT library");
+    await getLutRows(page).tap();
+    await captureState("library-details-from-editor");
+    await tapButtons("Delete");
+    await captureState("library-delete-in-use");
+    await tapButtons("Delete LUT");
+    await captureState("library-deleted-notice");
   },
 
   async libraryFull({ launchWithPhotos, captureState, tapButtons }) {
