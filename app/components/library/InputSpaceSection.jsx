@@ -22,7 +22,7 @@ export default function InputSpaceSection({ lut, onChoose }) {
       {isAdaptable(lut) && (
         <ToggleRow
           label="Adapt for photos"
-          description="Converts your photo to this colour space first."
+          description="Converts your photo to match."
           isOn={isAdapted(lut)}
           onChange={(isOn) => setLutsAdapted(runtime, [lut], isOn)}
         />

@@ -98,7 +98,8 @@ test("an input space chosen by hand is applied and stored", async () => {
 test("a pack's switch adapts only its log LUTs", async () => {
   await pressControl("Options for Film");
   await pressControl("Adapt for photos", "switch");
-  expect(screen.getByLabelText(/adapted/)).toHaveAccessibleName(/^Dusk/);
+  const luts = getImportedLuts(await launchRuntime(device));
+  expect(luts.map((lut) => lut.inputSpace)).toEqual(["srgb", "srgb", "v-log"]);
 });
 
 test("a picker failure is explained", async () => {
