@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { startCodecWorker } from "./codec/codecClient";
 import { devApi } from "./devApi";
 import { interceptCalls } from "./device/serviceCalls";
+import { matchNativeCanvas } from "./device/skiaCanvas";
 import { syncSystemBars } from "./device/systemBars";
 import { applyTextScale } from "./device/textScale";
 import { registerFileServiceWorker } from "./files/registerFileServiceWorker";
@@ -23,6 +24,7 @@ export async function launchApp() {
 
   // Skia's modules read the CanvasKit global when they are evaluated, so App cannot be imported.
   const App = require("../app/App").default;
+  matchNativeCanvas();
   const services = interceptCalls(browserServices);
   registerRootComponent(() => <App services={services} />);
   window.printlightDev = devApi;

@@ -61,7 +61,7 @@ function interceptService(serviceName, service) {
     name,
     (...args) => interceptCall(`${serviceName}.${name}`, args, () => service[name](...args)),
   ]);
-  return { ...service, ...Object.fromEntries(methods) };
+  return Object.assign(Object.create(service), Object.fromEntries(methods));
 }
 
 /** Returns `services` with every call recorded and subject to `failCalls` and `suspendCalls`. */

@@ -3,12 +3,13 @@ import AppText from "./AppText";
 import styles from "./Header.styles";
 import IconButton from "./IconButton";
 
-/** A back button, a centered title with an optional subtitle, and `children` on the right. */
-export default function Header({ title, subtitle, onBack, children }) {
+/** A back button and `leading`, a centered title and subtitle, and `children` on the right. */
+export default function Header({ title, subtitle, onBack, leading, children }) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        {leading}
       </View>
       <View style={styles.titles}>
         <AppText

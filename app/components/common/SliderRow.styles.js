@@ -3,7 +3,7 @@ import { sizes, spacing } from "../../theme";
 
 /** Of the invisible native thumb. Its center stops half this distance from each end of the slider. */
 export const THUMB_SIZE = 32;
-export const COLUMN_WIDTHS = { label: 84, value: 62 };
+export const COLUMN_WIDTHS = { label: 86, value: 64 };
 export const SECTION_COLUMN_WIDTHS = { label: 64, value: sizes.touchTarget };
 
 export default StyleSheet.create({

@@ -20,20 +20,22 @@ export default function ColumnChooser({ photo, lutIds, onToggle }) {
   function renderCard({ item: { id, name } }) {
     const isChecked = lutIds.includes(id);
     return (
-      <CardFrame
-        role="checkbox"
-        aria-checked={isChecked}
-        name={name}
-        isSelected={isChecked}
-        onPress={() => onToggle(id)}
-      >
-        <LutThumbnail
-          lutId={id}
-          photo={photo}
-          settings={settings}
-          style={StyleSheet.absoluteFill}
-        />
-      </CardFrame>
+      <View style={styles.card}>
+        <CardFrame
+          role="checkbox"
+          aria-checked={isChecked}
+          name={name}
+          isSelected={isChecked}
+          onPress={() => onToggle(id)}
+        >
+          <LutThumbnail
+            lutId={id}
+            photo={photo}
+            settings={settings}
+            style={StyleSheet.absoluteFill}
+          />
+        </CardFrame>
+      </View>
     );
   }
 

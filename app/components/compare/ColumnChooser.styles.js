@@ -11,5 +11,6 @@ export default StyleSheet.create({
   },
   strip: { height: CARD_HEIGHT },
   stripContent: { paddingHorizontal: spacing.md },
+  card: { paddingRight: spacing.xs },
   emptyText: { margin: "auto" },
 });

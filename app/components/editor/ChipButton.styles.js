@@ -6,7 +6,9 @@ export default StyleSheet.create({
   chip: {
     height: 30,
     justifyContent: "center",
-    paddingHorizontal: spacing.md,
+    minWidth: 58,
+    alignItems: "center",
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surfaceRaised,
   },

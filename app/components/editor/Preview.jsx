@@ -4,8 +4,10 @@ import { useComparison } from "../../hooks/editor/useComparison";
 import { usePager } from "../../hooks/editor/usePager";
 import { usePreviewSession } from "../../hooks/editor/usePreviewSession";
 import { useZoom } from "../../hooks/editor/useZoom";
+import { NEUTRAL_VALUES } from "../../utils/edit/editValues";
 import Badge from "../common/Badge";
 import CompareButton from "./CompareButton";
+import HistogramControl from "./HistogramControl";
 import PhotoStepper from "./PhotoStepper";
 import styles from "./Preview.styles";
 import PreviewCanvas from "./PreviewCanvas";
@@ -57,10 +59,11 @@ export default function Preview({
       <PreviewStatus status={session.status} onRetry={session.retryLoading} />
       <View style={styles.topControls}>
         <CompareButton comparison={comparison} />
-        {zoomScale > 1 && (
-          <Badge label={`${zoomScale.toFixed(1)}×`} variant="overlay" style={styles.zoomBadge} />
-        )}
+        <HistogramControl photo={photo} values={isOriginalShown ? NEUTRAL_VALUES : settings} />
       </View>
+      {zoomScale > 1 && (
+        <Badge label={`${zoomScale.toFixed(1)}×`} variant="overlay" style={styles.zoomBadge} />
+      )}
       {photoCount > 1 && (
         <PhotoStepper index={index} photoCount={photoCount} onSelectIndex={pager.goToIndex} />
       )}

@@ -5,12 +5,17 @@ export default StyleSheet.create({
   topControls: {
     position: "absolute",
     top: spacing.xs,
-    right: spacing.md,
+    right: spacing.xs,
     left: spacing.xs,
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  zoomBadge: { pointerEvents: "none" },
+  zoomBadge: {
+    position: "absolute",
+    bottom: spacing.md,
+    alignSelf: "center",
+    pointerEvents: "none",
+  },
 });

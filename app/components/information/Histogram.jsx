@@ -15,7 +15,7 @@ function toSvgPath(binHeights) {
   return `M0 ${height} L${points.join(" L")} L${width} ${height} Z`;
 }
 
-export default function Histogram({ photo, values }) {
+export default function Histogram({ photo, values, style }) {
   const {
     channels = [],
     areShadowsClipped,
@@ -32,7 +32,7 @@ export default function Histogram({ photo, values }) {
       accessible
       role="img"
       aria-label={labelParts.filter(Boolean).join(", ")}
-      style={styles.panel}
+      style={[styles.panel, style]}
     >
       <View style={styles.marks}>
         <ClippingMark isClipped={areShadowsClipped} />

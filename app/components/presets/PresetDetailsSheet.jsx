@@ -15,7 +15,7 @@ export default function PresetDetailsSheet({ preset, onRename, onDelete, onClose
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="secondary" icon="pencil" label="Rename" onPress={onRename} />
+          <Button variant="secondary" icon="create" label="Rename" onPress={onRename} />
           <Button variant="danger" icon="trash" label="Delete" onPress={onDelete} />
         </ButtonRow>
       }

@@ -5,7 +5,8 @@ import { useRuntime } from "../useRuntime";
 export const MAX_COLUMN_COUNT = 4;
 
 /** Favorites when there are enough to compare; otherwise recent and other LUTs, then None. */
-function listInitialLutIds(luts) {
+function listInitialLutIds(records) {
+  const luts = [...records].sort((first, second) => first.sortIndex - second.sortIndex);
   const favorites = FAVORITES_FILTER.selectLuts(luts);
   const candidates =
     favorites.length > 1 ? favorites : [...favorites, ...RECENT_FILTER.selectLuts(luts), ...luts];

@@ -1,6 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
-/** Undo histories and copied settings last until the app closes. */
+/** Undo histories, copied settings and the histogram toggle last until the app closes. */
 export function createEditorState() {
-  return { store: createStore(() => ({ historiesBySettingsId: {}, copiedValues: null })) };
+  return {
+    store: createStore(() => ({
+      historiesBySettingsId: {},
+      copiedValues: null,
+      isHistogramShown: false,
+    })),
+  };
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
+import { runInForeground } from "../../utils/async/runInForeground";
 import { withTemporaryFile } from "../../utils/files/withTemporaryFile";
 import { createRequestQueue } from "./createRequestQueue";
-import { runInForeground } from "./runInForeground";
 import { getPhotoPrefix, getThumbnailPath, THUMBNAIL_VARIANTS } from "./thumbnailPath";
 
 const VARIANTS = Object.keys(THUMBNAIL_VARIANTS);
