@@ -12,7 +12,12 @@ export default function Screen({ children }) {
   const insets = useSafeAreaInsets();
   const isCovered = useStore(useRuntime().sheets.store, (state) => state.openCount > 0);
   return (
-    <View aria-hidden={isCovered} style={[styles.screen, { paddingTop: insets.top }]}>
+    <View
+      aria-hidden={isCovered}
+      // Otherwise a change of aria-hidden detaches and reattaches every native child.
+      collapsable={false}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {children}
     </View>
   );

@@ -20,6 +20,7 @@ export default function SheetPage({ title, subtitle, footer, children }) {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}

@@ -10,6 +10,7 @@ export default StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   track: { flex: 1, marginHorizontal: -spacing.sm },
   ruler: { position: "absolute", top: 0, right: THUMB_SIZE / 2, bottom: 0, left: THUMB_SIZE / 2 },
-  slider: { height: sizes.touchTarget },
+  // The style reaches only a wrapper. As a row, it stretches Android's thin control to its height.
+  slider: { height: sizes.touchTarget, flexDirection: "row" },
   valueButton: { height: sizes.touchTarget, alignItems: "flex-end", justifyContent: "center" },
 });

@@ -30,6 +30,8 @@ export default function EditorControls({ photo, settings, onDrag, onOpenLibrary,
     <>
       <View
         aria-hidden={isGridOpen}
+        // Otherwise a change of aria-hidden detaches and reattaches every native child.
+        collapsable={false}
         onLayout={handleLayout}
         style={{ paddingBottom: Math.max(insets.bottom, spacing.sm) }}
       >
