@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import CompareScreen from "./components/compare/CompareScreen";
 import EditorScreen from "./components/editor/EditorScreen";
 import GalleryScreen from "./components/gallery/GalleryScreen";
@@ -22,16 +23,18 @@ const NAVIGATION_THEME = {
 };
 
 export default function RootStack() {
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? "none" : "default",
+    // From iOS 26 a swipe anywhere goes back by default, also on the photo, a slider or a sheet.
+    fullScreenGestureEnabled: false,
+  };
+
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Gallery" component={GalleryScreen} />
-        <Stack.Screen
-          name="Editor"
-          component={EditorScreen}
-          // From iOS 26 a swipe anywhere goes back by default, which would take the photo swipe.
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="LutLibrary" component={LibraryScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useRuntime } from "../../hooks/useRuntime";
 import { ADJUSTMENT_GROUPS } from "../../utils/edit/adjustments";
 import { isGroupEdited } from "../../utils/edit/editValues";
@@ -6,6 +6,9 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import styles from "./AdjustmentTabBar.styles";
+
+// iOS has no trait for "tab", so VoiceOver would not announce a control.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function AdjustmentTabBar({ settings, activeKey, onSelect }) {
   const { haptics } = useRuntime().services;
@@ -24,7 +27,7 @@ export default function AdjustmentTabBar({ settings, activeKey, onSelect }) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={isEdited ? `${label}, edited` : label}
             aria-selected={isActive}
             onPress={() => selectTab(key)}

@@ -53,7 +53,7 @@ describe("with a photo open", () => {
 
   test("choosing a LUT marks the Look tab as edited", async () => {
     await pressControl("radio", "Daylight Print");
-    expect(screen.getByRole("tab", { name: "Look, edited" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Look, edited" })).toBeOnTheScreen();
   });
 
   test("Paste is disabled until settings are copied", async () => {

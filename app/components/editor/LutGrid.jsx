@@ -35,7 +35,8 @@ export default function LutGrid({ height, onClose, onOpenLibrary, onSelect, ...c
   return (
     <Animated.View
       entering={FadeIn.duration(motion.fadeDuration)}
-      aria-modal={isFullScreen}
+      // View ignores aria-modal on a phone.
+      accessibilityViewIsModal={isFullScreen}
       onAccessibilityEscape={onClose}
       style={[styles.panel, isFullScreen ? { top: insets.top } : { height }]}
     >
