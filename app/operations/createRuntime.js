@@ -3,6 +3,7 @@ import { createRenderer } from "../rendering/createRenderer";
 import { createDatabase } from "../storage/createDatabase";
 import { createEditorState } from "./editor/createEditorState";
 import { createExportState } from "./export/createExportState";
+import { keepAwakeWhileBusy } from "./keepAwakeWhileBusy";
 import { createLibraryState } from "./luts/createLibraryState";
 import { recordUsageOnRemoval } from "./luts/recordLutUsage";
 import { createMessageQueue } from "./messages/createMessageQueue";
@@ -18,9 +19,7 @@ export function createRuntime(services) {
     createWriteFailureReporter({ messages, saveCollection: (name) => database[name].save() }),
   );
   const renderer = createRenderer(services);
-  recordUsageOnRemoval(database);
-
-  return {
+  const runtime = {
     services,
     messages,
     database,
@@ -32,4 +31,8 @@ export function createRuntime(services) {
     library: createLibraryState(),
     exporting: createExportState(),
   };
+
+  recordUsageOnRemoval(database);
+  keepAwakeWhileBusy(runtime);
+  return runtime;
 }

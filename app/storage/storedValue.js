@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { CodedError } from "../utils/CodedError";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = v.pipe(
   v.string(),

@@ -13,6 +13,7 @@ export function createDriver({ page, problems, photoPaths, textScale, outputDire
 
   /** Saves the screen once two successive frames are equal, that is, when its thumbnails are drawn. */
   async function captureState(stateName) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
     let previous = Buffer.alloc(0);
     let current = await page.screenshot({ animations: "disabled" });
     for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS && !current.equals(previous); attempt++) {

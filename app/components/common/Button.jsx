@@ -11,14 +11,14 @@ const LABEL_COLORS = {
 };
 
 /** `variant` is "primary" (one per screen), "secondary" or "danger". */
-export default function Button({ label, icon, variant = "primary", isDisabled, onPress, style }) {
+export default function Button({ label, icon, variant = "primary", isDisabled, onPress }) {
   const appearance = isDisabled ? "disabled" : variant;
   return (
     <Touchable
       aria-label={label}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, styles[appearance], style]}
+      style={[styles.button, styles[appearance]]}
     >
       {icon && <Icon name={icon} size={20} color={LABEL_COLORS[appearance]} />}
       <AppText variant="row" color={LABEL_COLORS[appearance]} style={styles.label}>

@@ -6,8 +6,10 @@ import styles from "./ButtonRow.styles";
 export default function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => (
-        <View style={styles.cell}>{child}</View>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={styles.cell}>
+          {child}
+        </View>
       ))}
     </View>
   );

@@ -5,6 +5,7 @@ import { useSinglePress } from "../../hooks/useSinglePress";
 import { getNameError, normalizeName } from "../../utils/text/names";
 import AppText from "./AppText";
 import Button from "./Button";
+import ButtonRow from "./ButtonRow";
 import FieldError from "./FieldError";
 import styles from "./NameSheet.styles";
 import Sheet from "./Sheet";
@@ -38,10 +39,10 @@ export default function NameSheet({
   });
 
   const footer = (
-    <View style={styles.actions}>
-      <Button variant="secondary" label="Cancel" onPress={onClose} style={styles.action} />
-      <Button label="Save" onPress={submitName} style={styles.action} />
-    </View>
+    <ButtonRow>
+      <Button variant="secondary" label="Cancel" onPress={onClose} />
+      <Button label="Save" onPress={submitName} />
+    </ButtonRow>
   );
 
   return (

@@ -14,6 +14,4 @@ export default StyleSheet.create({
     backgroundColor: colors.card,
   },
   invalidInput: { borderColor: colors.danger },
-  actions: { flexDirection: "row", gap: spacing.sm },
-  action: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLutBrowser } from "../../hooks/library/useLutBrowser";
+import { getChoiceKey, useLutChoices } from "../../hooks/editor/useLutChoices";
 import { useRecord } from "../../hooks/useRecord";
 import AppText from "../common/AppText";
 import CardFrame from "../editor/CardFrame";
@@ -9,12 +9,10 @@ import LutFilterBar from "../library/LutFilterBar";
 import LutThumbnail from "../library/LutThumbnail";
 import styles from "./ColumnChooser.styles";
 
-const NONE_CHOICE = { id: null, name: "None" };
-
 /** A strip of LUT cards on `photo`, each a checkbox for one column of the comparison. */
 export default function ColumnChooser({ photo, lutIds, onToggle }) {
   const insets = useSafeAreaInsets();
-  const browser = useLutBrowser();
+  const { browser, choices } = useLutChoices();
   const settings = useRecord("editSettings", photo.settingsId);
 
   function renderCard({ item: { id, name } }) {
@@ -51,8 +49,8 @@ export default function ColumnChooser({ photo, lutIds, onToggle }) {
           <FlashList
             key={browser.listKey}
             horizontal
-            data={browser.query ? browser.luts : [NONE_CHOICE, ...browser.luts]}
-            keyExtractor={({ id }) => String(id)}
+            data={choices}
+            keyExtractor={getChoiceKey}
             renderItem={renderCard}
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}

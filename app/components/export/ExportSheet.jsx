@@ -14,7 +14,7 @@ export default function ExportSheet() {
   const { sheetRequest, isRunning } = useExportState();
   const [job] = useRecords("exportJobs");
 
-  function renderPage() {
+  function renderCurrentStep() {
     if (!job) return <ExportOptionsPage currentPhotoId={sheetRequest.currentPhotoId} />;
     if (isRunning) return <ExportProgressPage job={job} />;
     if (job.status === "pending") return <ExportResumePage job={job} />;
@@ -24,7 +24,7 @@ export default function ExportSheet() {
   if (!job && !sheetRequest) return null;
   return (
     <SheetFrame label="Export" onClose={isRunning ? undefined : () => closeExport(runtime)}>
-      {renderPage()}
+      {renderCurrentStep()}
     </SheetFrame>
   );
 }

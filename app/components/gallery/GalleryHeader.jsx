@@ -15,6 +15,7 @@ export default function GalleryHeader() {
   return (
     <TitleBar
       title="Printlight"
+      hasLogo
       subtitle={photoCount > 0 ? `${photoCount} of ${MAX_PHOTO_COUNT}` : null}
     >
       {photoCount > 0 && (

@@ -9,5 +9,6 @@ export default StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  logo: { width: 30, height: 30, marginRight: spacing.sm },
   titles: { flex: 1 },
 });

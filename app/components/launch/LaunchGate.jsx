@@ -26,7 +26,7 @@ export default function LaunchGate({ children }) {
   }
   return (
     <Screen>
-      <TitleBar title="Printlight" />
+      <TitleBar title="Printlight" hasLogo />
       <PlaceholderGrid />
     </Screen>
   );

@@ -1,12 +1,11 @@
-import { View } from "react-native";
 import { useLibraryState } from "../../hooks/library/useLibraryState";
 import { useRuntime } from "../../hooks/useRuntime";
 import { cancelLutImport } from "../../operations/luts/importLuts";
 import { pickLuts } from "../../operations/luts/pickLuts";
 import BottomBar from "../common/BottomBar";
 import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
 import TaskProgress from "../common/TaskProgress";
-import styles from "./ImportBar.styles";
 
 /** The two import buttons, replaced by the progress of a pick or an import. */
 export default function ImportBar({ onStart }) {
@@ -38,20 +37,10 @@ export default function ImportBar({ onStart }) {
   if (isPicking || importTask !== null) return <BottomBar>{renderProgress()}</BottomBar>;
   return (
     <BottomBar>
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          label="Import folder"
-          onPress={() => pickFrom("directory")}
-          style={styles.action}
-        />
-        <Button
-          icon="add"
-          label="Import files"
-          onPress={() => pickFrom("files")}
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow>
+        <Button variant="secondary" label="Import folder" onPress={() => pickFrom("directory")} />
+        <Button icon="add" label="Import files" onPress={() => pickFrom("files")} />
+      </ButtonRow>
     </BottomBar>
   );
 }

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 import { describeLutTable, formatLocation } from "../../utils/lut/describeLut";
 import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
 import SheetPage from "../common/SheetPage";
 import FavoriteButton from "./FavoriteButton";
 import InputSpaceSection from "./InputSpaceSection";
@@ -14,23 +15,13 @@ export default function LutDetailsPage({ lut, source, canFavorite, onOpenStep, o
   const origin = lut.isBuiltIn ? "Built-in" : formatLocation([lut.packName, lut.subdirectory]);
 
   const footer = (
-    <View style={styles.actions}>
+    <ButtonRow>
       {!lut.isBuiltIn && (
-        <Button
-          variant="danger"
-          label="Delete"
-          onPress={() => onOpenStep("delete")}
-          style={styles.action}
-        />
+        <Button variant="danger" label="Delete" onPress={() => onOpenStep("delete")} />
       )}
-      <Button
-        variant="secondary"
-        label="Rename"
-        onPress={() => onOpenStep("rename")}
-        style={styles.action}
-      />
-      {onApply && <Button label="Apply" onPress={onApply} style={styles.action} />}
-    </View>
+      <Button variant="secondary" label="Rename" onPress={() => onOpenStep("rename")} />
+      {onApply && <Button label="Apply" onPress={onApply} />}
+    </ButtonRow>
   );
 
   return (

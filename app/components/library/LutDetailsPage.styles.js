@@ -10,6 +10,4 @@ export default StyleSheet.create({
     borderRadius: radii.square,
     backgroundColor: colors.overlay,
   },
-  actions: { flexDirection: "row", gap: spacing.sm },
-  action: { flex: 1 },
 });

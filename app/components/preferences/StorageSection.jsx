@@ -15,10 +15,7 @@ export default function StorageSection() {
   ];
 
   return (
-    <Section
-      label="Storage used"
-      footnote="To free up space, remove the photos you’ve finished with."
-    >
+    <Section label="Storage used" footnote="Remove finished photos to free up space.">
       {rows.map(({ key, icon, label }) => (
         <Row key={key} accessible icon={icon} label={label}>
           <AppText variant="value" color="textSecondary">

@@ -48,4 +48,5 @@ test("a new preset cannot take an existing name", async () => {
 test("a preset whose LUT was deleted says so", async () => {
   await act(() => runtime.database.luts.removeWithFiles([STARTER_LUT.id]));
   expect(screen.getByText("Its LUT, “Daylight Print”, was deleted")).toBeOnTheScreen();
+  screen.unmount();
 });

@@ -5,19 +5,17 @@ import { exportPhoto } from "./exportPhoto";
 
 /** Exports the current job's queued photos one at a time, until none is left or it is cancelled. */
 export async function runExportJob(runtime) {
-  const { system, haptics } = runtime.services;
+  const { haptics } = runtime.services;
   const { store } = runtime.exporting;
   if (store.getState().isRunning) return;
 
   store.setState({ isRunning: true, secondsLeft: null });
-  system.setKeepAwake(true);
   await updateJob(runtime, { status: "running" });
   await exportQueuedPhotos(runtime);
 
   const skippedPhotos = listJobPhotos(runtime, "queued");
   await updateJob(runtime, { status: skippedPhotos.length > 0 ? "cancelled" : "finished" });
   await setExportState(runtime, skippedPhotos, "none");
-  system.setKeepAwake(false);
   store.setState({ isRunning: false });
   haptics.playCompletion(getCurrentJob(runtime).failed === 0);
 }

@@ -96,6 +96,11 @@ test("an import that starts after Cancel is not cancelled", async () => {
   expect(getPhotoNames(runtime)).toEqual(["later.jpg"]);
 });
 
+test("the screen is kept awake only during an import", async () => {
+  await addPhotos(runtime, 2);
+  expect(runtime.services.system.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
+
 describe("picker", () => {
   test.each([
     [Infinity, 497],
