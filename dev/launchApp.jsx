@@ -1,4 +1,3 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
@@ -17,7 +16,6 @@ export async function launchApp() {
   applyTextScale();
   await Promise.all([
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
-    Ionicons.loadFont(),
     registerFileServiceWorker(),
     startCodecWorker().then(runLaunchActions),
   ]);

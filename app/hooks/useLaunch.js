@@ -1,16 +1,19 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { useEffect, useState } from "react";
-import { loadStoredData } from "../operations/launch/loadStoredData";
+import { ensureStoredData } from "../operations/launch/ensureStoredData";
 import { startBackgroundTasks } from "../operations/launch/startBackgroundTasks";
 import { useRuntime } from "./useRuntime";
 
-/** Loads the stored data behind the splash screen, then starts the background tasks. */
+/** Loads the stored data and icons behind the splash screen, then starts the background tasks. */
 export function useLaunch() {
   const runtime = useRuntime();
   const [{ status, error }, setResult] = useState({ status: "loading" });
 
   useEffect(() => {
     if (status === "loading") {
-      loadStoredData(runtime).then(
+      // After a failure, each icon tries to load the font itself.
+      const fontLoading = Ionicons.loadFont().catch(() => {});
+      Promise.all([ensureStoredData(runtime), fontLoading]).then(
         () => setResult({ status: "ready" }),
         (loadError) => setResult({ status: "failed", error: loadError }),
       );

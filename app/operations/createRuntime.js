@@ -25,6 +25,7 @@ export function createRuntime(services) {
     database,
     renderer,
     thumbnails: createThumbnailCache({ services, renderer }),
+    launch: { loading: null },
     sheets: { store: createStore(() => ({ openCount: 0 })) },
     gallery: createGalleryState(),
     editor: createEditorState(),

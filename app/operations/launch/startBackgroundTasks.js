@@ -8,7 +8,9 @@ export function startBackgroundTasks(runtime) {
 
   async function handleForeground() {
     receiveSharedPhotos(runtime);
-    runtime.gallery.store.setState({ isAccessDenied: await mediaLibrary.isAccessDenied() });
+    // An export requests access itself, so an unknown status needs no message.
+    const isAccessDenied = await mediaLibrary.isAccessDenied().catch(() => false);
+    runtime.gallery.store.setState({ isAccessDenied });
   }
 
   refreshProxies(runtime);
@@ -22,5 +24,8 @@ export function startBackgroundTasks(runtime) {
   return function stopBackgroundTasks() {
     unsubscribeFromShares();
     unsubscribeFromForeground();
+    // A picker whose Android activity is destroyed never settles its promise.
+    runtime.gallery.store.setState({ isPicking: false });
+    runtime.library.store.setState({ isPicking: false });
   };
 }
