@@ -7,6 +7,7 @@ import { useBackButton } from "../../hooks/useBackButton";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSheetMotion } from "../../hooks/useSheetMotion";
 import { spacing } from "../../theme";
+import DoubleTapGuard from "./DoubleTapGuard";
 import styles from "./SheetFrame.styles";
 
 /**
@@ -45,6 +46,7 @@ export default function SheetFrame({ label, onClose, children }) {
           {children}
         </SheetContext>
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
