@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { discardPickedFile } from "../../utils/files/withLocalFile";
 import { MAX_PHOTO_COUNT } from "../../utils/photo/photoLimits";
 import { reportImportFailure } from "./importFailures";
@@ -18,6 +19,7 @@ export function importPhotos(runtime, files) {
   updateProgress(gallery, ({ totalCount }) => ({ totalCount: totalCount + files.length }));
 
   return gallery.importQueue(async () => {
+    const yieldWhenDue = createTimeSlicer();
     let overLimitCount = 0;
     for (const file of files) {
       const { doneCount, cancelledCount } = gallery.store.getState().importProgress;
@@ -30,6 +32,8 @@ export function importPhotos(runtime, files) {
       } catch (error) {
         reportImportFailure(runtime, file, error);
       }
+      // Discarding is synchronous. An import awaits no timer, which Android stops in the background.
+      if (isCancelled || isOverLimit) await yieldWhenDue();
       updateProgress(gallery, () => ({ doneCount: doneCount + 1 }));
     }
     if (overLimitCount > 0)

@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { createId } from "../../utils/createId";
 import { readTextFile, writeTextFile } from "../../utils/files/textFile";
 import { withLocalFile } from "../../utils/files/withLocalFile";
@@ -70,5 +71,10 @@ async function importInbox(runtime) {
     });
   }
   await importPhotos(runtime, files);
-  for (const { nameUri } of files) await fileSystem.deleteEntry(nameUri);
+
+  const yieldWhenDue = createTimeSlicer();
+  for (const { nameUri } of files) {
+    await fileSystem.deleteEntry(nameUri);
+    await yieldWhenDue();
+  }
 }

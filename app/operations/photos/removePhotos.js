@@ -1,3 +1,4 @@
+import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { formatCount } from "../../utils/text/formatCount";
 
 /** Removes the app's copies of `photos`, with their edits. The photo library is not touched. */
@@ -8,7 +9,10 @@ export async function removePhotos({ services, database, thumbnails, messages },
   await database.photos.removeWithFiles(photoIds);
   messages.showConfirmation(`Removed ${formatCount(photos.length, "photo")}`);
   await database.editSettings.remove(photos.map((photo) => photo.settingsId));
-  for (const { proxyPath } of photos)
+  const yieldWhenDue = createTimeSlicer();
+  for (const { proxyPath } of photos) {
     await fileSystem.deleteEntry(fileSystem.getDocumentUri(proxyPath));
+    await yieldWhenDue();
+  }
   await thumbnails.deletePhotoThumbnails(photoIds);
 }
