@@ -9,6 +9,7 @@ import {
   pressBackButton,
   readStoredRecords,
   restartApp,
+  tapTouch,
   sendShare,
   setSlider,
   test,
@@ -53,11 +54,24 @@ test("the back button closes a sheet before it leaves selection", async ({ page 
   await expect(page.getByText("2 selected")).toBeVisible();
 });
 
+test("a double tap on Remove leaves its question open", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openApp(page, { photos: 2 });
+  for (const name of ["Select", "Select all"]) await getButton(page, name).tap();
+
+  await tapTouch(page, getButton(page, "Remove"), { tapCount: 2 });
+
+  await expect(getButton(page, "Remove from session")).toBeVisible();
+});
+
 test("dragging a sheet's title down closes it", async ({ page }) => {
   await openApp(page, { os: "android" });
   await getButton(page, "Add photos").tap();
+  const heading = page.getByRole("heading", { name: "Add photos from" });
+  // Waits until the new sheet accepts touches.
+  await heading.tap({ trial: true });
 
-  await dragTouch(page, page.getByRole("heading", { name: "Add photos from" }), { deltaY: 180 });
+  await dragTouch(page, heading, { deltaY: 180 });
 
   await expect(page.getByRole("dialog")).toBeHidden();
 });
