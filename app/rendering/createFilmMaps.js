@@ -24,11 +24,6 @@ function getOverviewScale(imageSize, target) {
   );
 }
 
-/** Returns the size above which more pixels add nothing to the film maps. */
-export function getOverviewSize(imageSize, target) {
-  return reduceSize(imageSize, getOverviewScale(imageSize, target));
-}
-
 function drawScaled(target, size, image, shader) {
   target.draw(size, (canvas) =>
     drawIntoRect(canvas, image, size, () => fillRect(canvas, getImageRect(image), shader)),
@@ -53,8 +48,9 @@ function createGlowMap(target, edit) {
 
 function createBlurMap(target, edit) {
   const imageRect = getImageRect(edit.image);
-  const overviewSize = getOverviewSize(imageRect, target);
-  const size = reduceSize(imageRect, getOverviewScale(imageRect, target) / BLUR_MAP_REDUCTION);
+  const overviewScale = getOverviewScale(imageRect, target);
+  const overviewSize = reduceSize(imageRect, overviewScale);
+  const size = reduceSize(imageRect, overviewScale / BLUR_MAP_REDUCTION);
   const sharpEdit = { ...edit, values: { ...edit.values, softness: 0 } };
   target.draw(overviewSize, (canvas) =>
     drawIntoRect(canvas, edit.image, overviewSize, () => drawEditedPhoto(canvas, sharpEdit)),

@@ -1,5 +1,6 @@
 import { getLightGains } from "../utils/color/lightGains";
 import { isGroupEdited } from "../utils/edit/editValues";
+import { MAX_CODE } from "../utils/lutTexture/packLutTexture";
 import { createImageShader, SAMPLING } from "./images";
 import { createRuntimeShader } from "./runtimeShaders";
 import { createGradeSource } from "./shaders/gradeSource";
@@ -9,8 +10,8 @@ function getTableUniforms(prefix, { size, domainMin, domainMax, minValue, maxVal
   return {
     [`${prefix}Size`]: size,
     [`${prefix}DomainMin`]: domainMin,
-    [`${prefix}DomainMax`]: domainMax,
-    [`${prefix}Range`]: [minValue, maxValue],
+    [`${prefix}DomainScale`]: domainMax.map((max, channel) => 1 / (max - domainMin[channel])),
+    [`${prefix}Encoding`]: [minValue, (maxValue - minValue) / MAX_CODE],
   };
 }
 
@@ -26,7 +27,7 @@ function getLutUniforms({ layout, curve, lattice }) {
 }
 
 /**
- * Creates a shader whose entry point, `main.source`, may call `gradePixel` on `image`.
+ * Creates a shader whose entry point, `main.source`, may read `photo` and call `gradeColor`.
  * `main.uniforms` and `main.children` are those that the entry point declares.
  */
 export function createGradeShader({ image, sampling, values, lutTexture }, main) {

@@ -17,11 +17,12 @@ import {
 } from "./images";
 import { recordPreview } from "./recordPreview";
 import { renderBitmapTiles } from "./renderBitmapTiles";
-import { withDisposal } from "./withDisposal";
+import { withAsyncDisposal, withDisposal } from "./withDisposal";
 
-// 8 MB. An export holds two strips and two tiles of at most this size.
+// 8 MB. An export holds four strips and two tiles of at most this size.
 const TILE_SIZE = { width: MAX_TEXTURE_SIZE, height: 512 };
 const SCRATCH_SIZE = { width: 1536, height: 1536 };
+const FALLBACK_PROXY_SIZE = 1024;
 const THUMBNAIL_QUALITY = 88;
 
 /**
@@ -31,9 +32,8 @@ const THUMBNAIL_QUALITY = 88;
 export function createRenderer(services) {
   const { fileSystem } = services;
   const scratchTarget = createRenderTarget(SCRATCH_SIZE);
-  const overviewTarget = createRenderTarget(SCRATCH_SIZE);
   const tileTarget = createRenderTarget(TILE_SIZE);
-  const lockOverviewTarget = pLimit(1);
+  const lockTileTarget = pLimit(1);
   const { withProxy, loadOriginal } = createPhotoLoader(services, scratchTarget);
   const { writeLutTexture, deleteLutTexture, withLutTexture } = createLutTextureStore(fileSystem);
 
@@ -55,6 +55,22 @@ export function createRenderer(services) {
     return withProxy(photo, (image) =>
       withLutTexture(lut, (lutTexture) => renderReduced({ image, values, lutTexture }, getScale)),
     );
+  }
+
+  /** The maps are smaller than a proxy, so the full-size pixels are read only once. */
+  async function loadFilmMaps(photo, edit, track) {
+    if (edit.values.halation === 0 && edit.values.softness === 0) return {};
+    const createMaps = (image) => createFilmMaps(scratchTarget, { ...edit, image }, track);
+    return withProxy(photo, createMaps).catch(async () =>
+      createMaps(track(await loadOriginal({ photo, maxSize: FALLBACK_PROXY_SIZE }))),
+    );
+  }
+
+  function renderTiles({ photo, ...job }, edit) {
+    return withAsyncDisposal(async (track) => {
+      const filmMaps = await loadFilmMaps(photo, edit, track);
+      await renderBitmapTiles({ ...job, fileSystem, tileTarget, edit: { ...edit, ...filmMaps } });
+    });
   }
 
   return {
@@ -84,15 +100,15 @@ export function createRenderer(services) {
       return preview.image ? record(preview.image) : withProxy(preview.photo, record);
     },
 
-    /** Renders BMP to BMP at full size. Rejects with code ERR_ABORTED once `signal` is aborted. */
-    async renderBitmapFile({ inputUri, outputUri, values, lut, signal, maxTileSize = TILE_SIZE }) {
-      assertNotAborted(signal);
-      if (!lut && !isEdited(values)) return fileSystem.copyFile(inputUri, outputUri);
-      const job = { fileSystem, inputUri, outputUri, values, signal, maxTileSize };
-      return lockOverviewTarget(() =>
-        withLutTexture(lut, (lutTexture) =>
-          renderBitmapTiles({ ...job, lutTexture, tileTarget, overviewTarget, scratchTarget }),
-        ),
+    /**
+     * Renders the BMP of `photo` at `inputUri` to a BMP of the same size at `outputUri`.
+     * Rejects with code ERR_ABORTED once `signal` is aborted.
+     */
+    async renderBitmapFile({ values, lut, ...job }) {
+      assertNotAborted(job.signal);
+      if (!lut && !isEdited(values)) return fileSystem.copyFile(job.inputUri, job.outputUri);
+      return lockTileTarget(() =>
+        withLutTexture(lut, (lutTexture) => renderTiles(job, { values, lutTexture })),
       );
     },
   };

@@ -1,5 +1,5 @@
 import { createGradeShader } from "./createGradeShader";
-import { createImageShader, getImageRect, SAMPLING } from "./images";
+import { createStretchedShader, getImageRect } from "./images";
 import { fillRect } from "./runtimeShaders";
 import { HALATION_SOURCE } from "./shaders/halationSources";
 import { withDisposal } from "./withDisposal";
@@ -8,18 +8,16 @@ const MAX_BLUR_BLEND = 0.15;
 
 const MAIN_SOURCE = `
 ${HALATION_SOURCE}
+uniform shader glowMap;
 uniform shader blurMap;
-uniform float2 blurMapSize;
 uniform float blurBlend;
-uniform float4 photoRect;
 uniform float isBgraOutput;
 
+// Skia computes a child's coordinates per vertex only when main passes its parameter unchanged.
 half4 main(float2 position) {
-  float2 photoFraction = (position - photoRect.xy) / photoRect.zw;
-  float3 color = addHalation(gradePixel(position), photoFraction);
-  if (blurBlend > 0.0) {
-    color = mix(color, float3(blurMap.eval(photoFraction * blurMapSize).rgb), blurBlend);
-  }
+  float3 color = gradeColor(float3(photo.eval(position).rgb));
+  if (halation > 0.0) color = addHalation(color, float(glowMap.eval(position).r));
+  if (blurBlend > 0.0) color = mix(color, float3(blurMap.eval(position).rgb), blurBlend);
   return half4(float4(isBgraOutput == 0.0 ? color : color.bgr, 1.0));
 }
 `;
@@ -41,20 +39,15 @@ half4 main(float2 position) {
 export function drawEditedPhoto(canvas, edit) {
   const imageRect = getImageRect(edit.image);
   const { image, values, photoRect = imageRect, isBgraOutput = false } = edit;
-  // An absent map is never read, but an image in its slot keeps the GPU program the same.
-  const glowMap = edit.glowMap ?? image;
-  const blurMap = edit.blurMap ?? image;
   const uniforms = {
     halation: values.halation / 100,
-    glowMapSize: [glowMap.width(), glowMap.height()],
     blurBlend: (MAX_BLUR_BLEND * values.softness) / 100,
-    blurMapSize: [blurMap.width(), blurMap.height()],
-    photoRect: [photoRect.x, photoRect.y, photoRect.width, photoRect.height],
     isBgraOutput: Number(isBgraOutput),
   };
   withDisposal((track) => {
-    const children = [glowMap, blurMap].map((map) =>
-      track(createImageShader(map, SAMPLING.linear)),
+    // An absent map is never read, but an image in its slot keeps the GPU program the same.
+    const children = [edit.glowMap, edit.blurMap].map((map) =>
+      track(createStretchedShader(map ?? image, photoRect)),
     );
     const shader = track(createGradeShader(edit, { source: MAIN_SOURCE, uniforms, children }));
     fillRect(canvas, imageRect, shader);

@@ -45,8 +45,16 @@ export function getImageRect(image) {
   return { x: 0, y: 0, width: image.width(), height: image.height() };
 }
 
-export function createImageShader(image, { filter, mipmap }) {
-  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap);
+export function createImageShader(image, { filter, mipmap }, matrix) {
+  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, mipmap, matrix);
+}
+
+/** Creates a bilinear shader in which `image` fills `rect`. */
+export function createStretchedShader(image, { x, y, width, height }) {
+  const matrix = Skia.Matrix()
+    .translate(x, y)
+    .scale(width / image.width(), height / image.height());
+  return createImageShader(image, SAMPLING.linear, matrix);
 }
 
 /** Calls `draw` with the canvas transformed so that the pixels of `image` fill `rect`. */

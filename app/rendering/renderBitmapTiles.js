@@ -1,68 +1,69 @@
-import { BYTES_PER_PIXEL, encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
-import { setColumns } from "../utils/bitmap/pixelColumns";
+import { yieldToEventLoop } from "../utils/async/yieldToEventLoop";
+import { encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
+import { setColumns, sliceColumns } from "../utils/bitmap/pixelColumns";
 import { getTileGrid } from "../utils/geometry/tiles";
-import { withBitmapReader } from "./bitmapFile";
-import { createFilmMaps } from "./createFilmMaps";
+import { assertNotAborted } from "./assertNotAborted";
+import { createBitmapImage, withBitmapReader } from "./bitmapFile";
 import { drawEditedPhoto } from "./drawEditedPhoto";
-import { forEachTile } from "./forEachTile";
-import { getImageRect, SAMPLING } from "./images";
-import { readOverview } from "./readOverview";
-import { withAsyncDisposal } from "./withDisposal";
+import { SAMPLING } from "./images";
+import { withDisposal } from "./withDisposal";
 
-function renderTile({ bitmap, tileTarget, values, lutTexture, filmMaps }, image, strip, column) {
-  const tileRect = getImageRect(image);
+async function renderTile({ bitmap, tileTarget, edit, signal }, pixels, strip, column) {
+  const size = { width: column.length, height: strip.length };
   const photoRect = { x: -column.start, y: -strip.start, ...bitmap.size };
-  const edit = { image, photoRect, values, lutTexture, ...filmMaps };
-  tileTarget.draw(tileRect, (canvas) =>
-    drawEditedPhoto(canvas, { ...edit, sampling: SAMPLING.nearest, isBgraOutput: true }),
-  );
-  return tileTarget.readPixels(tileRect);
-}
-
-async function renderStrip(job, strip, columns) {
-  const { width } = job.bitmap.size;
-  let rows = null;
-  await forEachTile(job, strip, columns, (image, column) => {
-    const pixels = renderTile(job, image, strip, column);
-    if (columns.length === 1) {
-      rows = pixels;
-    } else {
-      rows ??= new Uint8Array(width * strip.length * BYTES_PER_PIXEL);
-      setColumns(rows, width, column.start, pixels);
-    }
+  const tileEdit = { ...edit, photoRect, sampling: SAMPLING.nearest, isBgraOutput: true };
+  withDisposal((track) => {
+    const image = track(createBitmapImage(pixels, size));
+    tileTarget.draw(size, (canvas) => drawEditedPhoto(canvas, { ...tileEdit, image }));
   });
-  return rows;
+  // readPixels waits for the GPU, so touches and file access get the thread while it draws.
+  await yieldToEventLoop();
+  assertNotAborted(signal);
+  return tileTarget.readPixels(size);
 }
 
-async function writeStrips(job) {
-  const { size } = job.bitmap;
-  // The blurs come from the film maps, so no tile reads its neighbors and none can leave a seam.
-  const { strips, columns } = getTileGrid(size, job.maxTileSize, 0);
-  const writer = await job.fileSystem.openWriter(job.outputUri);
-  try {
-    await writer.write(encodeBitmapHeader(size));
-    for (const strip of strips) await writer.write(await renderStrip(job, strip, columns));
-  } finally {
-    await writer.close();
+async function renderStrip(job, inputRows, strip, columns) {
+  if (columns.length === 1) return renderTile(job, inputRows, strip, columns[0]);
+  const { width } = job.bitmap.size;
+  for (const column of columns) {
+    const pixels = sliceColumns(inputRows, width, column.start, column.length);
+    // No tile reads its neighbors, so its output can replace its input.
+    setColumns(inputRows, width, column.start, await renderTile(job, pixels, strip, column));
   }
+  return inputRows;
 }
 
-async function renderFilmMaps(job, track) {
-  const { scratchTarget, values, lutTexture } = job;
-  if (values.halation === 0 && values.softness === 0) return {};
-  const image = track(await readOverview(job));
-  return createFilmMaps(scratchTarget, { image, values, lutTexture }, track);
+/** While one strip renders, the next is read and the previous one is written. */
+async function writeStrips(job, writer) {
+  const { bitmap, tileTarget, maxTileSize = tileTarget.maxSize } = job;
+  const { strips, columns } = getTileGrid(bitmap.size, maxTileSize);
+  const readStrip = (strip) => strip && bitmap.readRows(strip.start, strip.length);
+  let input = await readStrip(strips[0]);
+  let output = encodeBitmapHeader(bitmap.size);
+  for (const [index, strip] of strips.entries()) {
+    const tasks = [
+      renderStrip(job, input, strip, columns),
+      readStrip(strips[index + 1]),
+      writer.write(output),
+    ];
+    // After a failure the other tasks must end before the files close and the maps are disposed.
+    await Promise.allSettled(tasks);
+    [output, input] = await Promise.all(tasks);
+  }
+  await writer.write(output);
 }
 
 /**
- * Renders the BMP at `inputUri` to a BMP at `outputUri`, holding one strip of rows at a time.
- * Nothing else may draw on `overviewTarget` until the result settles.
+ * Renders the BMP at `inputUri` with `edit` to a BMP at `outputUri`, in strips of rows.
+ * Nothing else may draw on `tileTarget` until the result settles.
  */
-export function renderBitmapTiles({ inputUri, ...options }) {
-  return withBitmapReader(options.fileSystem, inputUri, (bitmap) =>
-    withAsyncDisposal(async (track) => {
-      const job = { ...options, bitmap };
-      await writeStrips({ ...job, filmMaps: await renderFilmMaps(job, track) });
-    }),
-  );
+export function renderBitmapTiles({ fileSystem, inputUri, outputUri, ...job }) {
+  return withBitmapReader(fileSystem, inputUri, async (bitmap) => {
+    const writer = await fileSystem.openWriter(outputUri);
+    try {
+      await writeStrips({ ...job, bitmap }, writer);
+    } finally {
+      await writer.close();
+    }
+  });
 }

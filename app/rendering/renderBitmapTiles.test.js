@@ -1,10 +1,13 @@
 import { encodeBitmapFile } from "../../test/helpers/bitmapFiles";
 import {
+  createGray,
   createLampImage,
   createPixelImage,
   getImageDifference,
 } from "../../test/helpers/pixelImages";
 import { createRenderingFixture, formatLatticeCube } from "../../test/helpers/renderingFixture";
+import { addPhotos, launchRuntime } from "../../test/helpers/runtimeFixture";
+import { BITMAP_HEADER_LENGTH } from "../utils/bitmap/bitmapHeader";
 import { NEUTRAL_VALUES } from "../utils/edit/editValues";
 
 const { addLut, fileSystem, renderer, renderImage } = createRenderingFixture();
@@ -37,4 +40,33 @@ test("a truncated input file rejects with ERR_PHOTO_DECODE", async () => {
   await fileSystem.writeBytes(inputUri, encodeBitmapFile(createLampImage(48, 32)).subarray(0, -4));
   const job = { inputUri, outputUri, values: { ...NEUTRAL_VALUES, tint: 1 }, lut: null };
   await expect(renderer.renderBitmapFile(job)).rejects.toMatchObject({ code: "ERR_PHOTO_DECODE" });
+});
+
+test("the input is read once, in strips no larger than a tile", async () => {
+  const maxTileSize = { width: 48, height: 16 };
+  const readLengths = [];
+  const { openReader } = fileSystem;
+  jest.spyOn(fileSystem, "openReader").mockImplementationOnce(async (uri) => {
+    const reader = await openReader(uri);
+    function read(offset, length) {
+      readLengths.push(length);
+      return reader.read(offset, length);
+    }
+    return { ...reader, read };
+  });
+  await renderImage(createLampImage(96, 32), { softness: 100, halation: 100, maxTileSize });
+  expect(readLengths).toEqual([BITMAP_HEADER_LENGTH, ...Array(4).fill(48 * 16 * 4)]);
+});
+
+test("a photo without its proxy gets its blurs from the original", async () => {
+  const runtime = await launchRuntime();
+  const { fileSystem: files } = runtime.services;
+  const [photo] = await addPhotos(runtime, 1);
+  const [inputUri, outputUri] = ["input.bmp", "output.bmp"].map(files.getCacheUri);
+  const input = encodeBitmapFile(createPixelImage(8, 8, () => createGray(118)));
+  await files.writeBytes(inputUri, input);
+  await files.deleteEntry(files.getDocumentUri(photo.proxyPath));
+  const values = { ...NEUTRAL_VALUES, softness: 100 };
+  await runtime.renderer.renderBitmapFile({ photo, inputUri, outputUri, values, lut: null });
+  expect(await files.readBytes(outputUri)).toEqual(new Uint8Array(input));
 });

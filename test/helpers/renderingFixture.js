@@ -1,8 +1,9 @@
+import { PNG } from "pngjs";
 import { createRenderer } from "../../app/rendering/createRenderer";
 import { createId } from "../../app/utils/createId";
 import { NEUTRAL_VALUES } from "../../app/utils/edit/editValues";
-import { createRasterImage } from "../../app/rendering/images";
-import { withDisposal } from "../../app/rendering/withDisposal";
+import { getLongEdge, reduceSize } from "../../app/utils/geometry/sizes";
+import { DEFAULT_PREFERENCES } from "../../app/utils/session/options";
 import { createMemoryFileSystem } from "../fakes/createMemoryFileSystem";
 import { decodeBitmapFile, encodeBitmapFile } from "./bitmapFiles";
 import { createPixelImage, getPixel } from "./pixelImages";
@@ -15,6 +16,15 @@ export function formatLatticeCube(size, mapColor = (color) => color, headerLines
   return [`LUT_3D_SIZE ${size}`, ...headerLines, ...rows.map((row) => row.join(" "))].join("\n");
 }
 
+function createProxyImage(image) {
+  const scale = DEFAULT_PREFERENCES.proxySize / getLongEdge(image);
+  if (scale >= 1) return image;
+  const { width, height } = reduceSize(image, scale);
+  return createPixelImage(width, height, (x, y) =>
+    getPixel(image, Math.floor(x / scale), Math.floor(y / scale)),
+  );
+}
+
 /** The real renderer on a file system in memory. Images are those of pixelImages.js. */
 export function createRenderingFixture() {
   const fileSystem = createMemoryFileSystem();
@@ -22,12 +32,24 @@ export function createRenderingFixture() {
   const writeDocument = (path, bytes) =>
     fileSystem.files.set(fileSystem.getDocumentUri(path), new Uint8Array(bytes));
 
+  /** Stores a lossless proxy of `image`, and returns a photo record for it. */
+  function addPhoto(image) {
+    const id = createId();
+    const { pixels, ...size } = createProxyImage(image);
+    writeDocument(
+      `proxies/${id}.png`,
+      PNG.sync.write({ ...size, data: Buffer.from(pixels) }, { filterType: 0 }),
+    );
+    return { id, proxyPath: `proxies/${id}.png`, width: image.width, height: image.height };
+  }
+
   /** Renders `image` as export does. Other keys of the second parameter are edit values. */
   async function renderImage(image, { lut = null, maxTileSize, signal, ...changes } = {}) {
     const [inputUri, outputUri] = ["input.bmp", "output.bmp"].map(fileSystem.getCacheUri);
     const values = { ...NEUTRAL_VALUES, ...changes };
     await fileSystem.writeBytes(inputUri, encodeBitmapFile(image));
-    await renderer.renderBitmapFile({ inputUri, outputUri, values, lut, maxTileSize, signal });
+    const job = { photo: addPhoto(image), inputUri, outputUri, maxTileSize, signal };
+    await renderer.renderBitmapFile({ ...job, values, lut });
     return decodeBitmapFile(await fileSystem.readBytes(outputUri));
   }
 
@@ -35,6 +57,7 @@ export function createRenderingFixture() {
     fileSystem,
     renderer,
     renderImage,
+    addPhoto,
 
     async renderColors(colors, edit) {
       const input = createPixelImage(colors.length, 1, (x) => colors[x]);
@@ -47,16 +70,6 @@ export function createRenderingFixture() {
       const id = createId();
       writeDocument(`luts/${id}.cube`, Buffer.from(content));
       return { id, filePath: `luts/${id}.cube`, inputSpace };
-    },
-
-    /** Stores `image` as a lossless proxy, and returns a photo record for it. */
-    addPhoto(image) {
-      const id = createId();
-      const bytes = withDisposal((track) =>
-        track(createRasterImage(image.pixels, image)).encodeToBytes(),
-      );
-      writeDocument(`proxies/${id}.png`, bytes);
-      return { id, proxyPath: `proxies/${id}.png`, width: image.width, height: image.height };
     },
   };
 }

@@ -47,6 +47,7 @@ function renderPhoto(
       assumeAdobeRgb: photo.assumeAdobeRgb,
     });
     await renderer.renderBitmapFile({
+      photo,
       inputUri: decodedUri,
       outputUri: bitmapUri,
       values,

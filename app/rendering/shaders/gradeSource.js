@@ -30,7 +30,7 @@ float3 applyRolloff(float3 color, float clippedLuminance) {
 `;
 
 /**
- * Defines `gradePixel`: exposure, white balance, LUT, intensity and rolloff. Neutral sliders are
+ * Defines `gradeColor`: exposure, white balance, LUT, intensity and rolloff. Neutral sliders are
  * skipped by uniform branches and not by shader variants, so a drag never compiles a shader.
  */
 export function createGradeSource(lutTexture) {
@@ -41,8 +41,8 @@ ${LIGHT_SOURCE}
 ${createLutSource(lutTexture)}
 ${ROLLOFF_SOURCE}
 
-float3 gradePixel(float2 position) {
-  float3 exposed = applyLight(float3(photo.eval(position).rgb));
+float3 gradeColor(float3 color) {
+  float3 exposed = applyLight(color);
   return applyRolloff(applyLut(exposed), getLuminance(max(exposed - 1.0, 0.0)));
 }
 `;

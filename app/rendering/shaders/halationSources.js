@@ -16,7 +16,8 @@ half4 main(float2 position) {
   float sum = 0.0;
   for (float y = -0.25; y < 0.5; y += 0.5) {
     for (float x = -0.25; x < 0.5; x += 0.5) {
-      sum += getHighlightMask(getLuminance(gradePixel(position + float2(x, y) * pixelSize)));
+      float3 color = float3(photo.eval(position + float2(x, y) * pixelSize).rgb);
+      sum += getHighlightMask(getLuminance(gradeColor(color)));
     }
   }
   return half4(float4(float3(sqrt(sum / 4.0)), 1.0));
@@ -47,22 +48,19 @@ half4 main(float2 position) {
 /** Follows the grade source. Defines `addHalation`. */
 export const HALATION_SOURCE = `
 ${MASK_SOURCE}
-uniform shader glowMap;
-uniform float2 glowMapSize;
 uniform float halation;
 
-const float3 HALATION_TINT = float3(0.4, 0.07, 0.016);
+const float3 HALATION_TINT = float3(0.436, 0.076, 0.015);
 const float HALF_RESPONSE_SPREAD = 0.14;
 
-float3 addHalation(float3 color, float2 photoFraction) {
-  if (halation == 0.0) return color;
+float3 addHalation(float3 color, float glowRoot) {
   float luminance = getLuminance(color);
-  float root = float(glowMap.eval(photoFraction * glowMapSize).r);
   // Only the glow beyond the mask counts, and mostly on dark pixels, so white cloth stays white.
-  float spread = max(root * root - getHighlightMask(luminance), 0.0);
+  float spread = max(glowRoot * glowRoot - getHighlightMask(luminance), 0.0);
   float darkness = 1.0 - smoothstep(0.25, 0.78, luminance);
   // The response saturates, so a small lamp glows and a large sky does not flood its edge.
   float response = spread / (spread + HALF_RESPONSE_SPREAD);
-  return saturate(encodeSrgb(decodeSrgb(color) + HALATION_TINT * (halation * response * darkness)));
+  // The square of an sRGB value is close to its linear light, and costs no pow().
+  return sqrt(min(color * color + HALATION_TINT * (halation * response * darkness), 1.0));
 }
 `;

@@ -10,21 +10,22 @@ uniform float gridTop;
 uniform float columnCount;
 
 // Samples arrive as 16-bit floats, so each is rounded back to its byte.
-float3 readHighBytes(float2 texel) {
-  return floor(float3(nearestTexels.eval(texel + 0.5).rgb) * 255.0 + 0.5);
+float3 readHighBytes(float2 center) {
+  return floor(float3(nearestTexels.eval(center).rgb) * 255.0 + 0.5);
 }
 
 // The GPU's bilinear filter has about 8 bits of precision, which is enough for low bytes only.
-float3 readLowBytes(float2 texel) {
-  return float3(linearTexels.eval(texel + float2(0.5, 0.5 + planeHeight)).rgb) * 255.0;
+float3 readLowBytes(float2 point) {
+  return float3(linearTexels.eval(float2(point.x, point.y + planeHeight)).rgb) * 255.0;
 }
 
-float3 decodeValues(float3 highBytes, float3 lowBytes, float2 range) {
-  return range.x + (range.y - range.x) * ((highBytes * 256.0 + lowBytes) / 65535.0);
+// The encoding of a table is its minimum value, and the value of one 16-bit step.
+float3 decodeValues(float3 codes, float2 encoding) {
+  return encoding.x + encoding.y * codes;
 }
 
-float3 getTablePosition(float3 color, float3 domainMin, float3 domainMax, float size) {
-  return saturate((color - domainMin) / (domainMax - domainMin)) * (size - 1.0);
+float3 getTablePosition(float3 color, float3 domainMin, float3 domainScale, float size) {
+  return saturate((color - domainMin) * domainScale) * (size - 1.0);
 }
 
 // The offset of 0.5 keeps an inexact division from selecting the previous row.
@@ -37,12 +38,12 @@ float2 wrapIndex(float index, float rowLength) {
 const CURVE_SOURCE = `
 uniform float curveSize;
 uniform float3 curveDomainMin;
-uniform float3 curveDomainMax;
-uniform float2 curveRange;
+uniform float3 curveDomainScale;
+uniform float2 curveEncoding;
 
 float3 readCurveEntry(float index) {
-  float2 texel = wrapIndex(index, textureWidth);
-  return decodeValues(readHighBytes(texel), readLowBytes(texel), curveRange);
+  float2 center = wrapIndex(index, textureWidth) + 0.5;
+  return readHighBytes(center) * 256.0 + readLowBytes(center);
 }
 
 float3 readCurveChannels(float3 index) {
@@ -50,34 +51,41 @@ float3 readCurveChannels(float3 index) {
 }
 
 float3 sampleCurve(float3 color) {
-  float3 position = getTablePosition(color, curveDomainMin, curveDomainMax, curveSize);
+  float3 position = getTablePosition(color, curveDomainMin, curveDomainScale, curveSize);
   float3 index = min(floor(position), curveSize - 2.0);
-  return mix(readCurveChannels(index), readCurveChannels(index + 1.0), position - index);
+  float3 codes = mix(readCurveChannels(index), readCurveChannels(index + 1.0), position - index);
+  return decodeValues(codes, curveEncoding);
 }
 `;
 
 const LATTICE_SOURCE = `
 uniform float latticeSize;
 uniform float3 latticeDomainMin;
-uniform float3 latticeDomainMax;
-uniform float2 latticeRange;
+uniform float3 latticeDomainScale;
+uniform float2 latticeEncoding;
 
-float3 sampleSlice(float3 index, float2 weight) {
-  float2 texel = wrapIndex(index.b, columnCount) * latticeSize + index.rg + float2(0.0, gridTop);
+float3 sampleSlice(float2 first, float2 weight) {
+  float2 last = first + 1.0;
   float3 highBytes = mix(
-    mix(readHighBytes(texel), readHighBytes(texel + float2(1.0, 0.0)), weight.r),
-    mix(readHighBytes(texel + float2(0.0, 1.0)), readHighBytes(texel + 1.0), weight.r),
-    weight.g
+    mix(readHighBytes(first), readHighBytes(float2(last.x, first.y)), weight.x),
+    mix(readHighBytes(float2(first.x, last.y)), readHighBytes(last), weight.x),
+    weight.y
   );
-  return decodeValues(highBytes, readLowBytes(texel + weight), latticeRange);
+  return highBytes * 256.0 + readLowBytes(first + weight);
 }
 
 float3 sampleLattice(float3 color) {
-  float3 position = getTablePosition(color, latticeDomainMin, latticeDomainMax, latticeSize);
-  float3 index = min(floor(position), latticeSize - 2.0);
+  float size = latticeSize;
+  float3 position = getTablePosition(color, latticeDomainMin, latticeDomainScale, size);
+  float3 index = min(floor(position), size - 2.0);
   float3 weight = position - index;
-  float3 nextIndex = index + float3(0.0, 0.0, 1.0);
-  return mix(sampleSlice(index, weight.rg), sampleSlice(nextIndex, weight.rg), weight.b);
+  float2 center = float2(index.r, index.g + gridTop) + 0.5;
+  float3 codes = mix(
+    sampleSlice(center + wrapIndex(index.b, columnCount) * size, weight.rg),
+    sampleSlice(center + wrapIndex(index.b + 1.0, columnCount) * size, weight.rg),
+    weight.b
+  );
+  return decodeValues(codes, latticeEncoding);
 }
 `;
 

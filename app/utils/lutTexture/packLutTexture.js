@@ -2,7 +2,7 @@ import { yieldToEventLoop } from "../async/yieldToEventLoop";
 import { BYTES_PER_PIXEL } from "../bitmap/bitmapHeader";
 import { getTextureLayout } from "./textureLayout";
 
-const MAX_CODE = 65535;
+export const MAX_CODE = 65535;
 const ENTRIES_PER_TASK = 36_000;
 
 /** Calls `processEntries(start, end)` in several tasks, so a large table does not block touches. */
