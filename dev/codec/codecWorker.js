@@ -1,8 +1,9 @@
+import { appendBytes } from "../files/syncFiles";
 import { renderScene } from "../samples/renderScene";
 import { decodePhoto } from "./decodePhoto";
 import { encodeJpeg } from "./encodeJpeg";
 
-const TASKS = { decodePhoto, encodeJpeg, renderScene };
+const TASKS = { appendBytes, decodePhoto, encodeJpeg, renderScene };
 
 self.onmessage = async ({ data: { taskName, options }, ports: [replyPort] }) => {
   try {

@@ -1,11 +1,13 @@
 import { BYTES_PER_PIXEL, encodeBitmapHeader } from "../../app/utils/bitmap/bitmapHeader";
 import { CodedError } from "../../app/utils/CodedError";
-import { createLocalWritable, getLocalFile } from "../files/localFiles";
+import { getLongEdge, reduceSize } from "../../app/utils/geometry/sizes";
+import { getLocalFile } from "../files/localFiles";
+import { withSyncFile } from "../files/syncFiles";
 import { ADOBE_RGB, convertToSrgb } from "./colorSpaces";
 import { createCanvasContext } from "./createCanvasContext";
 import { decodeSource } from "./decodeSource";
 
-const STRIP_ROW_COUNT = 1024;
+const STRIP_ROW_COUNT = 128;
 
 function intersectRegion(region, image) {
   const x = Math.max(0, region.x);
@@ -16,58 +18,63 @@ function intersectRegion(region, image) {
   throw new CodedError("ERR_PHOTO_DECODE", `region ${JSON.stringify(region)} is outside the photo`);
 }
 
-function drawOnWhite(image, region, maxSize) {
-  const scale = Math.min(1, maxSize / Math.max(region.width, region.height));
-  const width = Math.max(1, Math.round(region.width * scale));
-  const height = Math.max(1, Math.round(region.height * scale));
-  const context = createCanvasContext({ width, height });
+/** Returns an ImageBitmap of `region` of `image`, at `size`. */
+function resizeRegion(image, { x, y, width, height }, size) {
+  const context = createCanvasContext(size);
+  context.imageSmoothingEnabled = size.width < width;
+  context.imageSmoothingQuality = "high";
+  context.drawImage(image, x, y, width, height, 0, 0, size.width, size.height);
+  return context.canvas.transferToImageBitmap();
+}
+
+/** Fills `context` with the rows of `image` from `top`, flattened on white and in sRGB. */
+function drawStrip(context, image, top, colorSpace) {
+  const { width, height } = context.canvas;
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingEnabled = scale < 1;
-  context.imageSmoothingQuality = "high";
-  context.drawImage(image, region.x, region.y, region.width, region.height, 0, 0, width, height);
-  return context;
+  context.drawImage(image, 0, -top);
+  if (!colorSpace) return;
+  const imageData = context.getImageData(0, 0, width, height);
+  convertToSrgb(imageData.data, colorSpace);
+  context.putImageData(imageData, 0, 0);
 }
 
-function swapRedAndBlue(pixels) {
-  for (let offset = 0; offset < pixels.length; offset += BYTES_PER_PIXEL) {
-    const red = pixels[offset];
-    pixels[offset] = pixels[offset + 2];
-    pixels[offset + 2] = red;
-  }
-}
-
-async function writeBitmap(outputUri, context, colorSpace) {
-  const { width, height } = context.canvas;
-  try {
-    const writable = await createLocalWritable(outputUri);
-    await writable.write(encodeBitmapHeader({ width, height }));
-    for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
-      const { data } = context.getImageData(0, top, width, Math.min(STRIP_ROW_COUNT, height - top));
-      if (colorSpace) convertToSrgb(data, colorSpace);
-      swapRedAndBlue(data);
-      await writable.write(data);
-    }
-    await writable.close();
-  } catch (error) {
-    throw new CodedError("ERR_FILE_WRITE", `Failed to write outputUri ${outputUri}: ${error}`);
+async function writeBitmap(file, image, colorSpace) {
+  const { width, height } = image;
+  const context = createCanvasContext({ width, height: STRIP_ROW_COUNT });
+  const rowLength = width * BYTES_PER_PIXEL;
+  const rows = new Uint8Array(rowLength * STRIP_ROW_COUNT);
+  file.truncate(0);
+  file.write(encodeBitmapHeader(image));
+  for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
+    drawStrip(context, image, top, colorSpace);
+    // A video frame is the only way to read a canvas in BGRA order.
+    const frame = new VideoFrame(context.canvas, { timestamp: 0 });
+    await frame.copyTo(rows, { format: "BGRA" });
+    frame.close();
+    file.write(rows.subarray(0, rowLength * (height - top)));
   }
 }
 
 export async function decodePhoto({ sourceUri, outputUri, maxSize, region, assumeAdobeRgb }) {
-  const { image, colorSpace } = await decodeSource(await getLocalFile(sourceUri));
+  const { image: source, colorSpace } = await decodeSource(await getLocalFile(sourceUri));
+  const { width: sourceWidth, height: sourceHeight } = source;
+  let image = source;
   try {
-    const { width: sourceWidth, height: sourceHeight } = image;
-    const bounds = region ?? { x: 0, y: 0, width: sourceWidth, height: sourceHeight };
-    const context = drawOnWhite(image, intersectRegion(bounds, image), maxSize ?? Infinity);
-    await writeBitmap(outputUri, context, assumeAdobeRgb ? ADOBE_RGB : colorSpace);
-    return {
-      width: context.canvas.width,
-      height: context.canvas.height,
-      sourceWidth,
-      sourceHeight,
-    };
+    const bounds = intersectRegion(
+      region ?? { x: 0, y: 0, width: sourceWidth, height: sourceHeight },
+      source,
+    );
+    const size = reduceSize(bounds, (maxSize ?? Infinity) / getLongEdge(bounds));
+    if (region || maxSize) image = resizeRegion(source, bounds, size);
+    await withSyncFile(outputUri, (file) =>
+      writeBitmap(file, image, assumeAdobeRgb ? ADOBE_RGB : colorSpace),
+    ).catch((error) => {
+      throw new CodedError("ERR_FILE_WRITE", `Failed to write outputUri ${outputUri}: ${error}`);
+    });
+    return { ...size, sourceWidth, sourceHeight };
   } finally {
     image.close();
+    source.close();
   }
 }

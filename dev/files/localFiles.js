@@ -24,7 +24,7 @@ async function resolveParent(uri, options) {
   return { directory: await getDirectoryHandle(segments, options), name };
 }
 
-async function getFileHandle(uri, options) {
+export async function getFileHandle(uri, options) {
   const { directory, name } = await resolveParent(uri, options);
   return directory.getFileHandle(name, options);
 }
@@ -48,14 +48,10 @@ export async function getLocalFile(uri) {
   return file;
 }
 
-export async function createLocalWritable(uri) {
-  const handle = await getFileHandle(uri, { create: true });
-  return handle.createWritable();
-}
-
 /** `content` is a Blob, a typed array or a string. */
 export async function writeLocalFile(uri, content) {
-  const writable = await createLocalWritable(uri);
+  const handle = await getFileHandle(uri, { create: true });
+  const writable = await handle.createWritable();
   await writable.write(content);
   await writable.close();
 }

@@ -1,6 +1,6 @@
+import { callCodecWorker } from "../codec/codecClient";
 import { assertWritable, getAvailableBytes } from "../device/diskSpace";
 import {
-  createLocalWritable,
   deleteLocalEntry,
   findLocalFile,
   getLocalFile,
@@ -58,15 +58,15 @@ export const fileSystem = {
 
   async openWriter(uri) {
     assertWritable(uri);
-    const writable = await createLocalWritable(uri);
+    await writeLocalFile(uri, "");
     let byteCount = 0;
     return {
       async write(bytes) {
         byteCount += bytes.length;
         assertWritable(uri, byteCount);
-        await writable.write(bytes);
+        await callCodecWorker("appendBytes", { uri, bytes });
       },
-      close: () => writable.close(),
+      close: async () => {},
     };
   },
 };
