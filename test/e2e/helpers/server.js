@@ -15,9 +15,9 @@ function isServerRunning() {
   );
 }
 
-async function spawnServer() {
+async function spawnServer(expoOptions) {
   // Detached, so that one signal to the process group stops npm, Expo and Metro's workers.
-  const server = spawn("npm", ["run", "dev", "--", "--port", PORT], {
+  const server = spawn("npm", ["run", "dev", "--", "--port", PORT, ...expoOptions], {
     cwd: PROJECT_ROOT,
     detached: true,
     stdio: ["ignore", "ignore", "inherit"],
@@ -50,8 +50,9 @@ async function buildBundle() {
 }
 
 /** Starts the dev server, or reuses one on PRINTLIGHT_PORT. Returns a function that undoes this. */
-async function startServer() {
-  const stopServer = (await isServerRunning()) ? () => {} : await spawnServer();
+async function startServer({ isProduction = false } = {}) {
+  const expoOptions = isProduction ? ["--no-dev"] : [];
+  const stopServer = (await isServerRunning()) ? () => {} : await spawnServer(expoOptions);
   await buildBundle();
   return stopServer;
 }
