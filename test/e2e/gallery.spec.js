@@ -9,9 +9,9 @@ import {
   pressBackButton,
   readStoredRecords,
   restartApp,
-  tapTouch,
   sendShare,
   setSlider,
+  tapTouch,
   test,
 } from "./helpers";
 
@@ -55,13 +55,12 @@ test("the back button closes a sheet before it leaves selection", async ({ page 
 });
 
 test("a double tap on Remove leaves its question open", async ({ page }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await openApp(page, { photos: 2 });
   for (const name of ["Select", "Select all"]) await getButton(page, name).tap();
 
   await tapTouch(page, getButton(page, "Remove"), { tapCount: 2 });
 
-  await expect(getButton(page, "Remove from session")).toBeVisible();
+  await expect(getButton(page, "Cancel")).toBeInViewport({ ratio: 1 });
 });
 
 test("dragging a sheet's title down closes it", async ({ page }) => {
