@@ -20,7 +20,6 @@ export default function SheetPage({ title, subtitle, footer, children }) {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}
