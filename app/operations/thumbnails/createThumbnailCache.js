@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache";
+import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { runInForeground } from "../../utils/async/runInForeground";
 import { withTemporaryFile } from "../../utils/files/withTemporaryFile";
 import { createRequestQueue } from "./createRequestQueue";
@@ -77,12 +78,14 @@ export function createThumbnailCache({ services: { fileSystem, system }, rendere
     async deletePhotoThumbnails(photoIds) {
       // A write in progress would leave a picture of a removed photo behind.
       await Promise.allSettled([latestWrite]);
+      const yieldWhenDue = createTimeSlicer();
       for (const variant of VARIANTS) {
         const prefixes = new Set(photoIds.map((photoId) => getPhotoPrefix(variant, photoId)));
         for (const path of [...indexes[variant].keys()]) {
           if (!prefixes.has(path.slice(0, path.indexOf(".") + 1))) continue;
           indexes[variant].delete(path);
           await deleteFile(path);
+          await yieldWhenDue();
         }
       }
     },
