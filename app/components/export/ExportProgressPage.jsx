@@ -13,18 +13,18 @@ function getTexts({ isCancelling, isPaused, secondsLeft }) {
     return {
       title: "Stopping",
       status: "Finishing this photo",
-      note: "Photos that are already exported will be kept.",
+      note: "Finished photos are kept.",
     };
   if (isPaused)
     return {
       title: "Export paused",
-      status: "Paused in the background",
-      note: "It carries on when you return to Printlight.",
+      status: "Waiting for you",
+      note: "It carries on when you return.",
     };
   return {
     title: "Exporting",
     status: formatTimeLeft(secondsLeft),
-    note: "Keep Printlight open. The screen stays on.",
+    note: "Keep Printlight open until it ends.",
   };
 }
 

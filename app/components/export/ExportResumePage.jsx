@@ -14,7 +14,7 @@ export default function ExportResumePage({ job }) {
   return (
     <SheetPage
       title="Resume export?"
-      subtitle="Printlight closed before it finished. It will carry on from where it stopped."
+      subtitle="Printlight closed before it finished."
       footer={
         <>
           <AccessWarning />

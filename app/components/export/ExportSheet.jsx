@@ -22,8 +22,10 @@ export default function ExportSheet() {
   }
 
   if (!job && !sheetRequest) return null;
+  // A stray tap on the backdrop must not discard an unfinished job.
+  const isUnfinished = isRunning || job?.status === "pending";
   return (
-    <SheetFrame label="Export" onClose={isRunning ? undefined : () => closeExport(runtime)}>
+    <SheetFrame label="Export" onClose={isUnfinished ? undefined : () => closeExport(runtime)}>
       {renderCurrentStep()}
     </SheetFrame>
   );

@@ -45,7 +45,7 @@ export default function ExportSummaryPage({ job }) {
             <ButtonRow>
               <Button
                 variant="secondary"
-                label="Change options"
+                label="Edit options"
                 onPress={() => reviseFailedPhotos(runtime)}
               />
               <Button icon="refresh" label="Retry" onPress={() => retryFailedPhotos(runtime)} />

@@ -14,7 +14,7 @@ export default function SelectionBar({ onApply, onRemove }) {
   const isEmpty = useSelectedPhotos().length === 0;
   const actions = [
     {
-      label: "Compare looks",
+      label: "Compare",
       icon: "grid",
       color: "text",
       onPress: () => navigation.navigate("Compare"),

@@ -125,7 +125,7 @@ describe("failures", () => {
     expect(getSavedNames(runtime)).toEqual(["1.jpg", "3.jpg", "2.jpg"]);
   });
 
-  test("Change options selects only the failed photos", async () => {
+  test("Edit options selects only the failed photos", async () => {
     failSecondEncode();
     await exportAllPhotos(runtime);
     await reviseFailedPhotos(runtime);

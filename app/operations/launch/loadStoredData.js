@@ -5,7 +5,7 @@ import { repairEditSettings } from "./repairEditSettings";
 import { seedStarterLut } from "./seedStarterLut";
 
 const RECOVERY_TEXT =
-  "Some saved data was damaged and has been repaired. Your photos and LUTs are still here, but check your edits and settings.";
+  "Some saved data was damaged. Your photos and LUTs were recovered, but check your edits, presets and settings.";
 
 /** Loads and repairs everything that the first screen needs. Rejects when storage cannot be read. */
 export async function loadStoredData(runtime) {

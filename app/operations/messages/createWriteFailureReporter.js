@@ -1,5 +1,4 @@
-const WRITE_FAILURE_TEXT =
-  "Your latest changes couldn’t be saved. Free up some space on this phone, then retry.";
+const WRITE_FAILURE_TEXT = "Your latest changes aren’t saved. Free up some space.";
 
 /** Returns an `onWriteResult` handler that shows an alert while any collection is unsaved. */
 export function createWriteFailureReporter({ messages, saveCollection }) {
