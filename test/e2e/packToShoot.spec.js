@@ -64,7 +64,7 @@ test("a purchased pack of 300 LUTs becomes an evenly graded, exported shoot", as
   });
 
   await test.step("compare them across the shoot, and apply one with Match brightness", async () => {
-    await tapButtons(page, "Select", "Select all", "Compare");
+    await tapButtons(page, "Select", "Select all", "Compare looks");
     await expect(page.getByRole("button", { name: /^Apply .+ to 3 photos$/ })).toHaveCount(2);
     await tapButtons(page, "Apply Crème to 3 photos", "Back", "Apply settings");
     await page.getByRole("switch", { name: "Match brightness" }).tap();

@@ -16,7 +16,7 @@ beforeEach(async () => {
   await addPhotos(runtime, PHOTO_COUNT);
   await setAllSelected(runtime, true);
   await renderApp(createFakeServices(device));
-  await pressControl("Compare");
+  await pressControl("Compare looks");
 });
 
 function getStoredLutIds() {

@@ -14,7 +14,8 @@ export default function SelectionBar({ onApply, onRemove }) {
   const isEmpty = useSelectedPhotos().length === 0;
   const actions = [
     {
-      label: "Compare",
+      label: "Compare looks",
+      text: "Compare",
       icon: "grid",
       color: "text",
       onPress: () => navigation.navigate("Compare"),
@@ -26,7 +27,7 @@ export default function SelectionBar({ onApply, onRemove }) {
 
   return (
     <BottomBar style={styles.bar}>
-      {actions.map(({ label, icon, color, onPress }) => (
+      {actions.map(({ label, text = label, icon, color, onPress }) => (
         <Touchable
           key={label}
           aria-label={label}
@@ -36,7 +37,7 @@ export default function SelectionBar({ onApply, onRemove }) {
         >
           <Icon name={icon} color={isEmpty ? "text" : color} />
           <AppText variant="caption" color={isEmpty ? "text" : color} numberOfLines={1}>
-            {label}
+            {text}
           </AppText>
         </Touchable>
       ))}

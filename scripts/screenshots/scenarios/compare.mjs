@@ -1,7 +1,7 @@
 export default {
   async compare({ page, launchWithPhotos, captureState, tapButtons, suspendCalls }) {
     await launchWithPhotos(12, { luts: 8 });
-    await tapButtons("Select", "Select all", "Compare");
+    await tapButtons("Select", "Select all", "Compare looks");
     await captureState("compare-four-looks");
     for (const index of [4, 3]) await page.getByRole("checkbox").nth(index).tap();
     await page.getByRole("button", { name: "Apply Daylight Print" }).tap();
