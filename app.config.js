@@ -73,7 +73,10 @@ module.exports = {
   },
   plugins: [
     "./plugins/withoutDataExtraction",
-    ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+    [
+      "expo-build-properties",
+      { android: { minSdkVersion: 29 }, ios: { enableSceneSupport: true } },
+    ],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     [
       "expo-image-picker",

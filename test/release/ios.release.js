@@ -29,6 +29,12 @@ test.each(["NSCameraUsageDescription", "NSMicrophoneUsageDescription"])("%s is a
   expect(appInfo[key]).toBeUndefined();
 });
 
+test("the app adopts the scene life cycle, which the iOS 27 SDK requires", () => {
+  expect(appInfo.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+  });
+});
+
 test("the Xcode project builds the share extension", () => {
   expect(readReleaseFile("ios/Printlight.xcodeproj/project.pbxproj")).toContain(
     "ShareExtension.appex",
