@@ -22,7 +22,8 @@ import { expandVideoRange } from "./videoRange";
  * }} Cube
  */
 
-const PLAIN_ROWS = /(?:[-+.\deE]+ [-+.\deE]+ [-+.\deE]+\n){1,256}/y;
+const JSON_NUMBER = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][-+]?\d+)?/.source;
+const PLAIN_ROWS = new RegExp(`(?:${JSON_NUMBER} ${JSON_NUMBER} ${JSON_NUMBER}\n){1,256}`, "y");
 const ROW_START = /^([-+.,\d]|(nan|inf|infinity)$)/i;
 const MAX_LINE_LENGTH = 1_000_000;
 const MISSING_SIZE_REASON = "expected LUT_1D_SIZE or LUT_3D_SIZE";
@@ -78,15 +79,16 @@ export function createCubeParser() {
   }
 
   /**
-   * Converts a run of single-spaced rows in one step, about three times faster than line by line.
+   * Converts a run of single-spaced rows with JSON.parse, which makes no string per number.
    * Returns the number of characters consumed; 0 leaves the next line, and any error, to parseLine.
    */
   function parsePlainRows(text, offset) {
     PLAIN_ROWS.lastIndex = offset;
     const rows = values === null ? undefined : PLAIN_ROWS.exec(text)?.[0];
     if (!rows) return 0;
-    const numbers = new Float32Array(rows.trimEnd().replaceAll("\n", " ").split(" "));
-    if ([NaN, Infinity, -Infinity].some((value) => numbers.includes(value))) return 0;
+    const list = rows.trimEnd().replaceAll("\n", ",").replaceAll(" ", ",");
+    const numbers = new Float32Array(JSON.parse(`[${list}]`));
+    if (numbers.includes(Infinity) || numbers.includes(-Infinity)) return 0;
     appendValues(numbers);
     lineNumber += numbers.length / 3;
     return rows.length;
