@@ -20,12 +20,12 @@ function describeOutput(photos, maxSize) {
   return `${width} × ${height} px · sRGB`;
 }
 
-export default function ExportOptionsPage({ currentPhotoId }) {
+export default function ExportOptionsPage({ sheetRequest }) {
   const runtime = useRuntime();
-  const scopes = useExportScopes(currentPhotoId);
+  const scopes = useExportScopes(sheetRequest);
   const [scopeValue, setScopeValue] = useState(scopes[0].value);
   const { photos } = scopes.find((scope) => scope.value === scopeValue) ?? scopes[0];
-  const { options, isHeicSupported, changeOptions } = useExportOptions();
+  const { options, isHeicSupported, changeOptions } = useExportOptions(sheetRequest.initialOptions);
   const availableByteCount = useAsyncValue(runtime.services.fileSystem.getAvailableBytes).value;
   const requiredByteCount = estimateJobByteCount(photos, options.maxSize);
 

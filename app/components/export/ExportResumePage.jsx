@@ -1,5 +1,5 @@
 import { useRuntime } from "../../hooks/useRuntime";
-import { closeExport, resumeExport } from "../../operations/export/exportCommands";
+import { cancelExport, resumeExport } from "../../operations/export/exportCommands";
 import { formatCount } from "../../utils/text/formatCount";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
@@ -19,7 +19,7 @@ export default function ExportResumePage({ job }) {
         <>
           <AccessWarning />
           <ButtonRow>
-            <Button variant="secondary" label="Stop here" onPress={() => closeExport(runtime)} />
+            <Button variant="secondary" label="Stop here" onPress={() => cancelExport(runtime)} />
             <Button icon="play" label="Resume" onPress={() => resumeExport(runtime)} />
           </ButtonRow>
         </>

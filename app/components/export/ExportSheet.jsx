@@ -15,7 +15,7 @@ export default function ExportSheet() {
   const [job] = useRecords("exportJobs");
 
   function renderCurrentStep() {
-    if (!job) return <ExportOptionsPage currentPhotoId={sheetRequest.currentPhotoId} />;
+    if (!job) return <ExportOptionsPage sheetRequest={sheetRequest} />;
     if (isRunning) return <ExportProgressPage job={job} />;
     if (job.status === "pending") return <ExportResumePage job={job} />;
     return <ExportSummaryPage job={job} />;

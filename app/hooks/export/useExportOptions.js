@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useHeicSupport } from "../useHeicSupport";
 import { usePreferences } from "../usePreferences";
 
-/** Holds the options of the export being set up, starting from the defaults in Settings. */
-export function useExportOptions() {
+/** Holds the options of the export being set up, starting from `initialOptions` or Settings. */
+export function useExportOptions(initialOptions) {
   const preferences = usePreferences();
   const isHeicSupported = useHeicSupport();
   const [options, setOptions] = useState({
@@ -13,6 +13,7 @@ export function useExportOptions() {
     destination: "library",
     maxSize: null,
     includeLocation: true,
+    ...initialOptions,
   });
 
   return {

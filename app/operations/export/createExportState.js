@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 export function createExportState() {
   return {
     store: createStore(() => ({
-      /** `{ currentPhotoId }` while the options are shown. */
+      /** The parameter of openExportSheet, while the sheet is open. */
       sheetRequest: null,
       isAccessDenied: false,
       canUseAlbum: false,

@@ -1,4 +1,3 @@
-import { selectOnly } from "../photos/selection";
 import { createExportJob } from "./createExportJob";
 import {
   EXPORT_DIRECTORY,
@@ -33,10 +32,14 @@ export async function retryFailedPhotos(runtime) {
   await runAndShare(runtime);
 }
 
-/** Returns to the options with only the failed photos selected, for another size or format. */
+/** Returns to the job's options for only its failed photos, to try another size or format. */
 export function reviseFailedPhotos(runtime) {
-  selectOnly(runtime, listJobPhotos(runtime, "failed"));
-  openExportSheet(runtime);
+  const { format, quality, maxSize, destination, saveToAlbum, includeLocation } =
+    getCurrentJob(runtime);
+  openExportSheet(runtime, {
+    failedPhotoIds: listJobPhotos(runtime, "failed").map((photo) => photo.id),
+    initialOptions: { format, quality, maxSize, destination, saveToAlbum, includeLocation },
+  });
   return deleteJob(runtime);
 }
 

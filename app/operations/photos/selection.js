@@ -17,11 +17,3 @@ export function setAllSelected({ database: { photos } }, selected) {
   const changedPhotos = photos.getAll().filter((photo) => photo.selected !== selected);
   return photos.patch(Object.fromEntries(changedPhotos.map((photo) => [photo.id, { selected }])));
 }
-
-export function selectOnly(runtime, photos) {
-  startSelection(runtime);
-  setAllSelected(runtime, false);
-  return runtime.database.photos.patch(
-    Object.fromEntries(photos.map(({ id }) => [id, { selected: true }])),
-  );
-}

@@ -1,0 +1,60 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { createFakeServices } from "../../../test/fakes/createFakeServices";
+import {
+  exportAllPhotos,
+  interceptEncodes,
+  killAtEncode,
+} from "../../../test/helpers/exportFixture";
+import { addPhotos, launchRuntime } from "../../../test/helpers/runtimeFixture";
+import App from "../../App";
+import { setAllSelected } from "../../operations/photos/selection";
+import { CodedError } from "../../utils/CodedError";
+
+const getButton = (name) => screen.getByRole("button", { name });
+const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
+
+/** Restarts the app, which opens the sheet of its stored job. Returns the new services. */
+async function renderStoredJob({ device }) {
+  const services = createFakeServices(device);
+  render(<App services={services} />);
+  await screen.findByLabelText("Export");
+  return services;
+}
+
+let runtime;
+beforeEach(async () => {
+  runtime = await launchRuntime();
+  await addPhotos(runtime, 3);
+});
+
+describe("Edit options, after one photo of three failed", () => {
+  beforeEach(async () => {
+    interceptEncodes(runtime, (callIndex) => {
+      if (callIndex === 1) throw new CodedError("ERR_JPEG_ENCODE");
+    });
+    await setAllSelected(runtime, true);
+    await exportAllPhotos(runtime, { includeLocation: false });
+    await renderStoredJob(runtime);
+    await pressButton("Edit options");
+  });
+
+  test("offers to export only that photo", () => {
+    expect(getButton("Export 1 photo")).toBeOnTheScreen();
+  });
+
+  test("leaves Include location off", () => {
+    expect(screen.getByRole("switch", { name: "Include location" })).not.toBeChecked();
+  });
+
+  test("keeps the gallery's selection", () => {
+    expect(screen.getByText("3 selected", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
+test("stopping an interrupted job still offers to share its finished photos", async () => {
+  await killAtEncode(runtime, 1, () => exportAllPhotos(runtime, { destination: "share" }));
+  const { platformFiles } = await renderStoredJob(runtime);
+  await pressButton("Stop here");
+  await pressButton("Share");
+  expect(platformFiles.shareFiles).toHaveBeenCalledWith([expect.stringMatching(/\/1\.jpg$/)]);
+});
