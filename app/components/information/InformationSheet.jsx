@@ -1,5 +1,6 @@
 import { usePhotoInformation } from "../../hooks/information/usePhotoInformation";
 import { formatByteCount } from "../../utils/text/formatByteCount";
+import { MAX_NAME_LENGTH, truncateName } from "../../utils/text/names";
 import InlineWarning from "../common/InlineWarning";
 import Row from "../common/Row";
 import Section from "../common/Section";
@@ -24,7 +25,11 @@ export default function InformationSheet({ photo, onClose }) {
   const { value: information, error } = usePhotoInformation(photo);
 
   return (
-    <Sheet title="Information" subtitle={photo.fileName} onClose={onClose}>
+    <Sheet
+      title="Information"
+      subtitle={truncateName(photo.fileName, MAX_NAME_LENGTH)}
+      onClose={onClose}
+    >
       {!information && !error && <Spinner label="Reading camera information" />}
       {error && (
         <InlineWarning text="This photo’s file couldn’t be read. Remove the photo and add it again." />

@@ -1,6 +1,7 @@
 import { MAX_MEGAPIXELS } from "../../utils/photo/photoLimits";
 
 const REASONS_BY_CODE = {
+  ERR_PHOTO_EMPTY: "The file is empty. Copy or download it again.",
   ERR_PHOTO_FORMAT: "It isn’t a JPEG, HEIC, PNG or RAW photo.",
   ERR_PHOTO_DECODE: "It’s damaged, or this phone can’t open its format.",
   ERR_PHOTO_TOO_LARGE: `It’s larger than the limit of ${MAX_MEGAPIXELS} megapixels.`,

@@ -50,12 +50,14 @@ test("a file that the app does not own is left in place", async () => {
 
 test("unreadable files are listed with their reasons and the rest continue", async () => {
   await importPhotos(runtime, [
+    createPickedFile(runtime, "empty.jpg", new Uint8Array()),
     createPickedFile(runtime, "notes.jpg", new TextEncoder().encode("text")),
     createPickedFile(runtime, "truncated.jpg", createJpegBytes().slice(0, 30)),
     createPickedFile(runtime, "valid.jpg"),
   ]);
   expect(getPhotoNames(runtime)).toEqual(["valid.jpg"]);
   expect(getFailures()).toEqual([
+    { name: "empty.jpg", reason: expect.stringContaining("is empty") },
     { name: "notes.jpg", reason: expect.stringContaining("isn’t a JPEG") },
     { name: "truncated.jpg", reason: expect.stringContaining("damaged") },
   ]);

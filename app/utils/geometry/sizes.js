@@ -26,8 +26,13 @@ export function getFitRect(size, bounds) {
 
 /** Rounds `rect` to device pixels. An image drawn between pixels is resampled, and looks soft. */
 export function alignToPixels(rect, pixelRatio) {
-  const alignEntry = ([key, value]) => [key, Math.round(value * pixelRatio) / pixelRatio];
-  return Object.fromEntries(Object.entries(rect).map(alignEntry));
+  const { width, height } = scaleSize(rect, pixelRatio);
+  return {
+    x: Math.round(rect.x * pixelRatio) / pixelRatio,
+    y: Math.round(rect.y * pixelRatio) / pixelRatio,
+    width: width / pixelRatio,
+    height: height / pixelRatio,
+  };
 }
 
 export function getLongEdge({ width, height }) {

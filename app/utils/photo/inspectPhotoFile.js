@@ -9,6 +9,7 @@ const HEADER_LENGTH = 256 * 1024;
 export async function inspectPhotoFile(fileSystem, { uri, name }) {
   const reader = await fileSystem.openReader(uri);
   const header = await reader.read(0, HEADER_LENGTH).finally(() => reader.close());
+  if (header.length === 0) throw new CodedError("ERR_PHOTO_EMPTY", `Empty file at uri ${uri}`);
 
   const fileType = detectPhotoFormat(header, name);
   if (fileType === null)
