@@ -13,7 +13,6 @@
     position: absolute;
     top: 50%;
     left: 50%;
-    translate: -50% -50%;
     border: 0;
     border-radius: 44px;
     background: #000;

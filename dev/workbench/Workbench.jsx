@@ -33,6 +33,7 @@ export default function Workbench() {
   const [conditions, setConditions] = useState(getConditions);
   const windowHeight = useWindowDimensions().height;
   const [width, height] = conditions.screen.split("x").map(Number);
+  const scale = Math.min(1, windowHeight / (height + FRAME_MARGIN));
 
   function handleInput(control, value) {
     const frameWindow = frameRef.current.contentWindow;
@@ -54,7 +55,7 @@ export default function Workbench() {
           ref={frameRef}
           title="Printlight"
           src={initialFrameUrl}
-          style={{ width, height, scale: Math.min(1, windowHeight / (height + FRAME_MARGIN)) }}
+          style={{ width, height, transform: `translate(-50%, -50%) scale(${scale})` }}
           data-background={conditions.background}
           onLoad={(event) => mirrorFrameUrl(event.target.contentWindow)}
         />

@@ -46,7 +46,7 @@ test("the decoder refuses more than 120 megapixels from the header alone", async
 });
 
 test.describe("in a wide window", () => {
-  test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
+  test.use({ viewport: { width: 1280, height: 720 }, isMobile: false });
 
   test("a control fills the gallery inside the phone frame", async ({ page }) => {
     await page.goto("/");
@@ -54,5 +54,14 @@ test.describe("in a wide window", () => {
     await getButton(page.getByRole("group", { name: "Fill the gallery" }), "12").click();
 
     await expect(page.frameLocator("iframe").getByText("12 of 500")).toBeVisible();
+  });
+
+  test("a click reaches the app in the scaled phone frame", async ({ page }) => {
+    await page.goto("/");
+    const frame = page.frameLocator("iframe");
+
+    await getButton(frame, "LUT library").click();
+
+    await expect(frame.getByText("Daylight Print")).toBeVisible();
   });
 });
