@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
+import GuardedScreens from "./components/common/GuardedScreens";
 import CompareScreen from "./components/compare/CompareScreen";
 import EditorScreen from "./components/editor/EditorScreen";
 import GalleryScreen from "./components/gallery/GalleryScreen";
@@ -22,6 +23,10 @@ const NAVIGATION_THEME = {
   },
 };
 
+function renderLayout({ state, children }) {
+  return <GuardedScreens routeIndex={state.index}>{children}</GuardedScreens>;
+}
+
 export default function RootStack() {
   const screenOptions = {
     headerShown: false,
@@ -32,7 +37,7 @@ export default function RootStack() {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator layout={renderLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Gallery" component={GalleryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="LutLibrary" component={LibraryScreen} />

@@ -12,5 +12,7 @@ export default function DoubleTapGuard() {
     return () => clearTimeout(timer);
   }, []);
 
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { SheetContext } from "../../context/SheetContext";
 import BottomBar from "./BottomBar";
+import DoubleTapGuard from "./DoubleTapGuard";
 import SheetHeader from "./SheetHeader";
 import styles from "./SheetPage.styles";
 
@@ -26,6 +27,7 @@ export default function SheetPage({ title, subtitle, footer, children }) {
         </ScrollView>
       )}
       <BottomBar>{footer}</BottomBar>
+      <DoubleTapGuard />
     </>
   );
 }

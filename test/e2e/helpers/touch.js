@@ -16,8 +16,9 @@ async function dispatchTouch(page, type, points) {
 }
 
 async function getStableBox(locator) {
-  // Waits for the element to be visible and to stop moving.
+  // Waits for the element to be visible, to stop moving and to accept touches.
   await locator.scrollIntoViewIfNeeded();
+  await locator.page().getByTestId("double-tap-guard").first().waitFor({ state: "detached" });
   return locator.boundingBox();
 }
 

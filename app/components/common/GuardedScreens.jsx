@@ -1,0 +1,19 @@
+import { useStore } from "zustand";
+import { useGalleryState } from "../../hooks/gallery/useGalleryState";
+import { useRuntime } from "../../hooks/useRuntime";
+import DoubleTapGuard from "./DoubleTapGuard";
+
+/**
+ * Guards the screens whenever a tap puts other controls under the finger: after navigation, when
+ * selection starts or ends, and when a sheet closes.
+ */
+export default function GuardedScreens({ routeIndex, children }) {
+  const isSelecting = useGalleryState((state) => state.isSelecting);
+  const isCovered = useStore(useRuntime().sheets.store, (state) => state.openCount > 0);
+  return (
+    <>
+      {children}
+      {!isCovered && <DoubleTapGuard key={`${routeIndex}-${isSelecting}`} />}
+    </>
+  );
+}
