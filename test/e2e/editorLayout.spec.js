@@ -1,5 +1,5 @@
-import { getPreviewBox, openEditor } from "./editorHelpers";
-import { createPngFile, expect, getButton, test } from "./helpers";
+import { getPreviewBox, openEditor, selectStarterLut } from "./editorHelpers";
+import { createPngFile, dragTouch, expect, getButton, test } from "./helpers";
 
 const PHOTOS = [
   createPngFile({ name: "portrait.png", width: 64, height: 96 }),
@@ -37,4 +37,20 @@ test("the next photo keeps the tab and the strip's position", async ({ page }) =
   await expect(page.getByText("2 of 3")).toBeVisible();
   await expect(page.getByRole("tab", { selected: true })).toHaveText(/Film/);
   expect(await lastCard.boundingBox()).toEqual(expectedFrame);
+});
+
+test("a slider at its maximum can be grabbed just beyond its thumb", async ({ page }) => {
+  await openEditor(page, PHOTOS);
+  await selectStarterLut(page);
+  const slider = page.getByRole("slider", { name: "Intensity" });
+  const { x, y, width, height } = await slider.boundingBox();
+  const margin = 4;
+
+  await dragTouch(
+    page,
+    { x: x + width - margin, y: y + height / 2 },
+    { deltaX: margin - width / 2 },
+  );
+
+  await expect(slider).toHaveAttribute("aria-valuetext", "50%");
 });
