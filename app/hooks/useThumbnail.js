@@ -7,7 +7,7 @@ import { useRuntime } from "./useRuntime";
  * thumbnail of the same photo, or null. `isVisible()` gives the request its priority.
  */
 export function useThumbnail({ photo, values, variant, isVisible }) {
-  const { thumbnails } = useRuntime();
+  const { services, thumbnails } = useRuntime();
   const lut = useRecord("luts", values.lutId) ?? null;
   const thumbnail = { photo, values, lut, variant };
   const photoId = photo?.id ?? null;
@@ -30,6 +30,12 @@ export function useThumbnail({ photo, values, variant, isVisible }) {
     }),
   );
   useEffect(() => (isPending ? requestTarget() : undefined), [isPending, targetUri]);
+
+  // The usual cause of a failure is a full disk, and users free space outside the app.
+  useEffect(() => {
+    if (!hasFailed) return undefined;
+    return services.system.subscribeToForeground(() => setFailedUri(null));
+  }, [hasFailed, services]);
 
   /** Renders a purged file again, and fails when the new file does not load either. */
   function handleError() {

@@ -57,3 +57,12 @@ test("a missing proxy shows the failure state", async () => {
   screen.rerender(createElement({ ...photos[1], proxyPath: "proxies/missing.jpg" }));
   expect(await screen.findByTestId("thumbnail-failure")).toBeOnTheScreen();
 });
+
+test("a thumbnail that could not be written is rendered on return to the app", async () => {
+  const { fileSystem, system } = runtime.services;
+  jest.spyOn(fileSystem, "writeBytes").mockRejectedValueOnce(new Error("Disk full"));
+  screen.rerender(createElement(photos[1]));
+  await screen.findByTestId("thumbnail-failure");
+  await act(async () => system.setForeground(true));
+  expect(await screen.findByTestId("thumbnail")).toBeOnTheScreen();
+});
