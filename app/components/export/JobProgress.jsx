@@ -4,11 +4,12 @@ import { useRecord } from "../../hooks/useRecord";
 import AppText from "../common/AppText";
 import ProgressBar from "../common/ProgressBar";
 import Section from "../common/Section";
+import Spinner from "../common/Spinner";
 import Thumbnail from "../common/Thumbnail";
 import styles from "./JobProgress.styles";
 
 /** The job's current photo, its done count and a line of `status`. */
-export default function JobProgress({ job, status }) {
+export default function JobProgress({ job, status, isBusy = false }) {
   const [nextPhoto] = useJobPhotos(job, "exporting", "queued");
   const lastPhoto = useRecord("photos", job.photoIds.at(-1));
   const photo = nextPhoto ?? lastPhoto;
@@ -27,9 +28,12 @@ export default function JobProgress({ job, status }) {
         )}
         <View style={styles.details}>
           <View>
-            <AppText variant="header" style={styles.count}>
-              {job.done} of {totalCount} done
-            </AppText>
+            <View style={styles.countRow}>
+              <AppText variant="header" style={styles.count}>
+                {job.done} of {totalCount} done
+              </AppText>
+              {isBusy && <Spinner label="Exporting" />}
+            </View>
             <AppText
               variant="notice"
               color="textSecondary"

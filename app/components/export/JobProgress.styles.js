@@ -11,5 +11,6 @@ export default StyleSheet.create({
   },
   thumbnail: { width: 80, aspectRatio: sizes.tileAspectRatio, borderRadius: radii.thumbnail },
   details: { flex: 1, gap: spacing.md },
-  count: { fontVariant: ["tabular-nums"] },
+  countRow: { flexDirection: "row", alignItems: "center" },
+  count: { flex: 1, fontVariant: ["tabular-nums"] },
 });
