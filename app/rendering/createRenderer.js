@@ -12,6 +12,7 @@ import {
   createRasterImage,
   drawIntoRect,
   getImageRect,
+  getReductionSampling,
   MAX_TEXTURE_SIZE,
   SAMPLING,
 } from "./images";
@@ -37,23 +38,26 @@ export function createRenderer(services) {
   const { withProxy, loadOriginal } = createPhotoLoader(services, scratchTarget);
   const { writeLutTexture, deleteLutTexture, withLutTexture } = createLutTextureStore(fileSystem);
 
-  function renderReduced(edit, getScale) {
+  function renderReduced(edit, getScale, getSampling) {
     const imageRect = getImageRect(edit.image);
     const size = reduceSize(imageRect, getScale(imageRect), getFitScale(imageRect, SCRATCH_SIZE));
+    const sampling = getSampling(size.width / imageRect.width);
     withDisposal((track) => {
       const filmMaps = createFilmMaps(scratchTarget, edit, track);
       scratchTarget.draw(size, (canvas) =>
         drawIntoRect(canvas, edit.image, size, () =>
-          drawEditedPhoto(canvas, { ...edit, ...filmMaps, sampling: SAMPLING.mipmapped }),
+          drawEditedPhoto(canvas, { ...edit, ...filmMaps, sampling }),
         ),
       );
     });
     return { pixels: scratchTarget.readPixels(size), ...size };
   }
 
-  function renderProxy({ photo, values, lut }, getScale) {
+  function renderProxy({ photo, values, lut }, getScale, getSampling) {
     return withProxy(photo, (image) =>
-      withLutTexture(lut, (lutTexture) => renderReduced({ image, values, lutTexture }, getScale)),
+      withLutTexture(lut, (lutTexture) =>
+        renderReduced({ image, values, lutTexture }, getScale, getSampling),
+      ),
     );
   }
 
@@ -66,9 +70,10 @@ export function createRenderer(services) {
     );
   }
 
-  function renderTiles({ photo, ...job }, edit) {
+  function renderTiles({ photo, inputWrite, ...job }, edit) {
     return withAsyncDisposal(async (track) => {
       const filmMaps = await loadFilmMaps(photo, edit, track);
+      await inputWrite;
       await renderBitmapTiles({ ...job, fileSystem, tileTarget, edit: { ...edit, ...filmMaps } });
     });
   }
@@ -78,14 +83,21 @@ export function createRenderer(services) {
     deleteLutTexture,
     loadOriginal,
 
-    /** Resolves to the edited proxy as RGBA `{ pixels, width, height }`, within `maxSize`. */
+    /**
+     * Resolves to the edited proxy as RGBA `{ pixels, width, height }`, within `maxSize`.
+     * They are samples for statistics, and not averages, which would hide clipped pixels.
+     */
     readProxyPixels: ({ maxSize, ...edit }) =>
-      renderProxy(edit, (size) => maxSize / getLongEdge(size)),
+      renderProxy(
+        edit,
+        (size) => maxSize / getLongEdge(size),
+        () => SAMPLING.linear,
+      ),
 
     /** Resolves to the edited proxy as JPEG bytes. A null `photo` renders the sample scene. */
     async renderThumbnail({ shortEdge, ...edit }) {
       const getScale = ({ width, height }) => shortEdge / Math.min(width, height);
-      const { pixels, ...size } = await renderProxy(edit, getScale);
+      const { pixels, ...size } = await renderProxy(edit, getScale, getReductionSampling);
       return withDisposal((track) =>
         track(createRasterImage(pixels, size)).encodeToBytes(ImageFormat.JPEG, THUMBNAIL_QUALITY),
       );
@@ -101,12 +113,16 @@ export function createRenderer(services) {
     },
 
     /**
-     * Renders the BMP of `photo` at `inputUri` to a BMP of the same size at `outputUri`.
+     * Renders the BMP of `photo` at `inputUri` to a BMP of the same size at `outputUri`, and may
+     * consume the input. The LUT and the blurs are prepared while the promise `inputWrite` is pending.
      * Rejects with code ERR_ABORTED once `signal` is aborted.
      */
     async renderBitmapFile({ values, lut, ...job }) {
       assertNotAborted(job.signal);
-      if (!lut && !isEdited(values)) return fileSystem.copyFile(job.inputUri, job.outputUri);
+      if (!lut && !isEdited(values)) {
+        await job.inputWrite;
+        return fileSystem.moveFile(job.inputUri, job.outputUri);
+      }
       return lockTileTarget(() =>
         withLutTexture(lut, (lutTexture) => renderTiles(job, { values, lutTexture })),
       );

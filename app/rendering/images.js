@@ -19,6 +19,11 @@ export const SAMPLING = {
   mipmapped: { filter: FilterMode.Linear, mipmap: MipmapMode.Linear },
 };
 
+/** Bilinear sampling reads every pixel down to half size. Only smaller scales need mipmaps. */
+export function getReductionSampling(scale) {
+  return scale < 0.5 ? SAMPLING.mipmapped : SAMPLING.linear;
+}
+
 function createImageFromBytes(bytes, createImage) {
   // Data.fromBytes copies from the start of the underlying buffer, whatever the view's offset.
   const alignedBytes = bytes.byteOffset === 0 ? bytes : bytes.slice();

@@ -1,3 +1,4 @@
+import { waitForAll } from "../utils/async/waitForAll";
 import { yieldToEventLoop } from "../utils/async/yieldToEventLoop";
 import { encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
 import { setColumns, sliceColumns } from "../utils/bitmap/pixelColumns";
@@ -41,14 +42,11 @@ async function writeStrips(job, writer) {
   let input = await readStrip(strips[0]);
   let output = encodeBitmapHeader(bitmap.size);
   for (const [index, strip] of strips.entries()) {
-    const tasks = [
+    [output, input] = await waitForAll([
       renderStrip(job, input, strip, columns),
       readStrip(strips[index + 1]),
       writer.write(output),
-    ];
-    // After a failure the other tasks must end before the files close and the maps are disposed.
-    await Promise.allSettled(tasks);
-    [output, input] = await Promise.all(tasks);
+    ]);
   }
   await writer.write(output);
 }

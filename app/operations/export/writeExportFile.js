@@ -1,4 +1,5 @@
 import { copyMetadata } from "../../../modules/photo-codec/metadata/copyMetadata";
+import { waitForAll } from "../../utils/async/waitForAll";
 import { CodedError } from "../../utils/CodedError";
 import { getWorkingByteCount } from "../../utils/export/storageEstimates";
 import { withTemporaryFile } from "../../utils/files/withTemporaryFile";
@@ -40,20 +41,22 @@ function renderPhoto(
 ) {
   const { values, lut } = job.items[photo.id];
   return withTemporaryFile(fileSystem, "bmp", async (decodedUri) => {
-    const { width, height } = await photoCodec.decodePhoto({
+    const decoding = photoCodec.decodePhoto({
       sourceUri: fileSystem.getDocumentUri(photo.localCopyPath),
       outputUri: decodedUri,
       maxSize: job.maxSize ?? undefined,
       assumeAdobeRgb: photo.assumeAdobeRgb,
     });
-    await renderer.renderBitmapFile({
+    const rendering = renderer.renderBitmapFile({
       photo,
       inputUri: decodedUri,
+      inputWrite: decoding,
       outputUri: bitmapUri,
       values,
       lut,
       signal,
     });
+    const [{ width, height }] = await waitForAll([decoding, rendering]);
     return { width, height };
   });
 }
