@@ -1,14 +1,23 @@
 import { yieldToEventLoop } from "../../utils/async/yieldToEventLoop";
 
 /**
- * Runs requests one at a time: the visible ones first, and otherwise in order of arrival.
- * A request is `{ run, isVisible, onSuccess, onFailure }`.
+ * Runs requests one at a time: the visible ones first, then those of the previous request's photo,
+ * whose proxy is still decoded, and otherwise in order of arrival.
+ * A request is `{ photo, run, isVisible, onSuccess, onFailure }`.
  */
 export function createRequestQueue() {
   const requests = new Set();
   let isRunning = false;
+  let previousPhoto = null;
+
+  function findNextRequest() {
+    const pending = [...requests];
+    const ordered = [...pending.filter(({ photo }) => photo === previousPhoto), ...pending];
+    return ordered.find((request) => request.isVisible()) ?? ordered[0];
+  }
 
   async function runRequest(request) {
+    previousPhoto = request.photo;
     try {
       await request.run();
       if (requests.delete(request)) request.onSuccess();
@@ -22,8 +31,7 @@ export function createRequestQueue() {
     // Each yield lets touches run, and lets the requests of one render arrive or be cancelled.
     await yieldToEventLoop();
     while (requests.size > 0) {
-      const pending = [...requests];
-      await runRequest(pending.find((request) => request.isVisible()) ?? pending[0]);
+      await runRequest(findNextRequest());
       await yieldToEventLoop();
     }
     isRunning = false;

@@ -67,7 +67,7 @@ export function createThumbnailCache({ services: { fileSystem, system }, rendere
         latestWrite = writeThumbnail(thumbnail);
         return latestWrite;
       }
-      return queue.addRequest({ run, isVisible, onSuccess, onFailure });
+      return queue.addRequest({ photo: thumbnail.photo, run, isVisible, onSuccess, onFailure });
     },
 
     /** Unindexes a file that failed to load: the operating system purges the cache at any time. */

@@ -54,6 +54,16 @@ test("a visible request runs before an earlier hidden one", async () => {
   expect(getRenderedTints()).toEqual([2, 1]);
 });
 
+test("the requests of one photo run together", async () => {
+  const getRenderedTints = spyOnRenderedTints();
+  await Promise.all(
+    [0, 1, 2, 3].map((tint) =>
+      requestThumbnail(createThumbnail({ photo: photos[tint % 2], tint })),
+    ),
+  );
+  expect(getRenderedTints()).toEqual([0, 2, 1, 3]);
+});
+
 test("a cancelled request is not rendered", async () => {
   const getRenderedTints = spyOnRenderedTints();
   const cancelRequest = runtime.thumbnails.requestThumbnail(createThumbnail({ tint: 1 }), {});
