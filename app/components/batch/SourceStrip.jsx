@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { memo } from "react";
 import { View } from "react-native";
 import { useRuntime } from "../../hooks/useRuntime";
 import AppText from "../common/AppText";
@@ -8,7 +9,7 @@ import Thumbnail from "../common/Thumbnail";
 import Touchable from "../common/Touchable";
 import styles from "./SourceStrip.styles";
 
-export default function SourceStrip({ sources, selectedSource, onSelect }) {
+function SourceStrip({ sources, selectedSource, onSelect }) {
   const { haptics } = useRuntime().services;
 
   function selectSource(source) {
@@ -69,3 +70,5 @@ export default function SourceStrip({ sources, selectedSource, onSelect }) {
     </View>
   );
 }
+
+export default memo(SourceStrip);
