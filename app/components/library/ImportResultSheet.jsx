@@ -53,13 +53,13 @@ export default function ImportResultSheet() {
         </>
       }
     >
-      {canAdapt && <AdaptableLutList luts={adaptableLuts} />}
       {failures.length > 0 && (
         <FailureList
           label={`${formatCount(failures.length, "file")} not added`}
           failures={failures}
         />
       )}
+      {canAdapt && <AdaptableLutList luts={adaptableLuts} />}
     </Sheet>
   );
 }
