@@ -52,7 +52,7 @@ export default function ExportProgressPage({ job }) {
         </>
       }
     >
-      <JobProgress job={job} status={status} isBusy={!isPaused} />
+      <JobProgress job={job} status={status} isBusy={!isPaused && job.done === 0} />
     </SheetPage>
   );
 }
