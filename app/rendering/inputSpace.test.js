@@ -37,12 +37,14 @@ describe.each([
   });
 });
 
-test.each(LOG_SPACE_KEYS)("%s keeps a gray ramp monotonic", async (key) => {
-  const ramp = Array.from({ length: 256 }, (_, level) => createGray(level));
-  const colors = await renderColors(ramp, { lut: addLut(formatLatticeCube(2), key) });
-  const levels = colors.map(([, green]) => green);
-  expect(levels).toEqual([...levels].sort((first, second) => first - second));
-});
+test.each(LOG_SPACE_KEYS)(
+  "a %s LUT that leaves its output in log returns every gray",
+  async (key) => {
+    const ramp = Array.from({ length: 256 }, (_, level) => createGray(level));
+    const colors = await renderColors(ramp, { lut: addLut(formatLatticeCube(2), key) });
+    expect(getMaxColorError(colors, ramp)).toBeLessThanOrEqual(1);
+  },
+);
 
 test("white is expanded to a reflectance of 4 before a log LUT", async () => {
   const expectedCode = 420 + 261.5 * Math.log10(4.01 / 0.19);

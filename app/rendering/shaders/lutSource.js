@@ -92,12 +92,12 @@ float3 sampleLattice(float3 color) {
 /** Defines `applyLut` with only the tables of `lutTexture`, which is null for None. */
 export function createLutSource(lutTexture) {
   if (lutTexture === null) return "float3 applyLut(float3 color) { return saturate(color); }";
-  const { curve, lattice, inputSpace } = lutTexture;
+  const { curve, lattice } = lutTexture;
   return `
 ${TEXTURE_SOURCE}
 ${curve ? CURVE_SOURCE : ""}
 ${lattice ? LATTICE_SOURCE : ""}
-${createInputSpaceSource(inputSpace)}
+${createInputSpaceSource(lutTexture)}
 
 uniform float intensity;
 

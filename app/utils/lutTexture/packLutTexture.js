@@ -1,5 +1,6 @@
 import { yieldToEventLoop } from "../async/yieldToEventLoop";
 import { BYTES_PER_PIXEL } from "../bitmap/bitmapHeader";
+import { preservesGrays } from "./preservesGrays";
 import { getTextureLayout } from "./textureLayout";
 
 export const MAX_CODE = 65535;
@@ -66,6 +67,7 @@ export async function packLutTexture(cube) {
   return {
     pixels,
     layout,
+    preservesGrays: preservesGrays(cube),
     curve: curve && (await packTable(curve, pixels, (entryIndex) => entryIndex)),
     lattice:
       lattice && (await packTable(lattice, pixels, createLatticeIndexer(lattice.size, layout))),
