@@ -10,7 +10,7 @@ const CONFIRMATION_TIMEOUT = 2500;
 const UNDO_TIMEOUT = 8000;
 
 /** Shows the current messages over the bottom edge of its parent, without moving any layout. */
-export default function MessageStack() {
+export default function MessageStack({ style }) {
   const { messages } = useRuntime();
   const { confirmation, alerts } = useStore(messages.store);
   const isFocused = useIsFocused();
@@ -24,7 +24,7 @@ export default function MessageStack() {
 
   if (!isFocused) return null;
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, style]}>
       {alerts.map((alert) => (
         <Message key={alert.id} message={alert} isAlert onDismiss={messages.dismiss} />
       ))}

@@ -6,8 +6,6 @@ import Toggle from "../common/Toggle";
 import Touchable from "../common/Touchable";
 import styles from "./AdaptSwitch.styles";
 
-const LABEL = "Adapt for photos";
-
 export default function AdaptSwitch({ lut }) {
   const runtime = useRuntime();
   const isOn = isAdapted(lut);
@@ -21,13 +19,13 @@ export default function AdaptSwitch({ lut }) {
     <Touchable
       role="switch"
       aria-checked={isOn}
-      aria-label={LABEL}
+      aria-label="Adapt for photos"
       onPress={handlePress}
       style={styles.switch}
     >
       <Toggle isOn={isOn} />
       <AppText variant="caption" color="textSecondary">
-        {LABEL}
+        Adapt
       </AppText>
     </Touchable>
   );

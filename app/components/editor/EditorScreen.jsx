@@ -64,7 +64,7 @@ export default function EditorScreen({ navigation, route: { params } }) {
               onIndexChange={showPhotoAt}
             />
           )}
-          <MessageStack />
+          <MessageStack style={styles.messages} />
         </View>
         <EditorControls
           photo={photo}

@@ -27,6 +27,14 @@ beforeEach(async () => {
   await addPhotos(runtime, 3);
 });
 
+test("Edit options on a share offers the photos that have not been shared yet", async () => {
+  interceptEncodes(runtime, (callIndex) => callIndex === 1 && Promise.reject(new Error("encoder")));
+  await exportAllPhotos(runtime, { destination: "share" });
+  await renderStoredJob(runtime);
+  await pressButton("Edit options");
+  expect(getButton("Export 3 photos")).toBeOnTheScreen();
+});
+
 describe("Edit options, after one photo of three failed", () => {
   beforeEach(async () => {
     interceptEncodes(runtime, (callIndex) => {

@@ -3,14 +3,14 @@ import { useRecord } from "../useRecord";
 import { useRecords } from "../useRecords";
 
 /** Returns the sets of photos that can be exported, each `{ value, label, photos }`. */
-export function useExportScopes({ currentPhotoId, failedPhotoIds }) {
+export function useExportScopes({ currentPhotoId, remainingPhotoIds }) {
   const allPhotos = useRecords("photos");
   const selectedPhotos = useSelectedPhotos();
   const currentPhoto = useRecord("photos", currentPhotoId);
 
-  if (failedPhotoIds) {
-    const photos = allPhotos.filter((photo) => failedPhotoIds.includes(photo.id));
-    return [{ value: "failed", label: "Not exported", photos }];
+  if (remainingPhotoIds) {
+    const photos = allPhotos.filter((photo) => remainingPhotoIds.includes(photo.id));
+    return [{ value: "remaining", label: "Not exported", photos }];
   }
 
   const scopes = currentPhoto

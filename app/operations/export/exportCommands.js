@@ -32,12 +32,14 @@ export async function retryFailedPhotos(runtime) {
   await runAndShare(runtime);
 }
 
-/** Returns to the job's options for only its failed photos, to try another size or format. */
+/** Returns to the job's options for its failed photos, to try another size or format. */
 export function reviseFailedPhotos(runtime) {
   const { format, quality, maxSize, destination, saveToAlbum, includeLocation } =
     getCurrentJob(runtime);
+  // Finished files that wait for the share sheet are deleted with their job, so they are redone.
+  const exportStates = destination === "share" ? ["failed", "done"] : ["failed"];
   openExportSheet(runtime, {
-    failedPhotoIds: listJobPhotos(runtime, "failed").map((photo) => photo.id),
+    remainingPhotoIds: listJobPhotos(runtime, ...exportStates).map((photo) => photo.id),
     initialOptions: { format, quality, maxSize, destination, saveToAlbum, includeLocation },
   });
   return deleteJob(runtime);

@@ -3,7 +3,7 @@
  *
  * @param {object} [sheetRequest]
  * @param {string} [sheetRequest.currentPhotoId] The photo in the editor, which is offered first.
- * @param {string[]} [sheetRequest.failedPhotoIds] The only photos to export, after a failed job.
+ * @param {string[]} [sheetRequest.remainingPhotoIds] The only photos to export, after a failed job.
  * @param {object} [sheetRequest.initialOptions] Replaces the defaults from Settings.
  */
 export function openExportSheet({ exporting }, sheetRequest = {}) {
