@@ -1,9 +1,16 @@
-import { appendBytes } from "../files/syncFiles";
+import { closeOutputFile, openOutputFile, writeOutputFile } from "../files/syncFiles";
 import { renderScene } from "../samples/renderScene";
 import { decodePhoto } from "./decodePhoto";
 import { encodeJpeg } from "./encodeJpeg";
 
-const TASKS = { appendBytes, decodePhoto, encodeJpeg, renderScene };
+const TASKS = {
+  decodePhoto,
+  encodeJpeg,
+  renderScene,
+  openOutputFile,
+  writeOutputFile,
+  closeOutputFile,
+};
 
 self.onmessage = async ({ data: { taskName, options }, ports: [replyPort] }) => {
   try {

@@ -58,15 +58,15 @@ export const fileSystem = {
 
   async openWriter(uri) {
     assertWritable(uri);
-    await writeLocalFile(uri, "");
+    await callCodecWorker("openOutputFile", { uri });
     let byteCount = 0;
     return {
       async write(bytes) {
         byteCount += bytes.length;
         assertWritable(uri, byteCount);
-        await callCodecWorker("appendBytes", { uri, bytes });
+        await callCodecWorker("writeOutputFile", { uri, bytes });
       },
-      close: async () => {},
+      close: () => callCodecWorker("closeOutputFile", { uri }),
     };
   },
 };
