@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { createResourceCache } from "../utils/cache/createResourceCache";
 import { withTemporaryFile } from "../utils/files/withTemporaryFile";
-import { assertNotAborted } from "./assertNotAborted";
+import { assertNotAborted } from "../utils/async/assertNotAborted";
 import { readBitmapImage } from "./bitmapFile";
 import { createSampleScene } from "./createSampleScene";
 import { decodeImage, MAX_TEXTURE_SIZE } from "./images";

@@ -2,7 +2,7 @@ import { ImageFormat } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 import { isEdited } from "../utils/edit/editValues";
 import { getFitScale, getLongEdge, reduceSize } from "../utils/geometry/sizes";
-import { assertNotAborted } from "./assertNotAborted";
+import { assertNotAborted } from "../utils/async/assertNotAborted";
 import { createFilmMaps } from "./createFilmMaps";
 import { createLutTextureStore } from "./createLutTextureStore";
 import { createPhotoLoader } from "./createPhotoLoader";

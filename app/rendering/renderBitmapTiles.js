@@ -3,7 +3,7 @@ import { yieldToEventLoop } from "../utils/async/yieldToEventLoop";
 import { encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
 import { setColumns, sliceColumns } from "../utils/bitmap/pixelColumns";
 import { getTileGrid } from "../utils/geometry/tiles";
-import { assertNotAborted } from "./assertNotAborted";
+import { assertNotAborted } from "../utils/async/assertNotAborted";
 import { createBitmapImage, withBitmapReader } from "./bitmapFile";
 import { drawEditedPhoto } from "./drawEditedPhoto";
 import { SAMPLING } from "./images";

@@ -28,7 +28,7 @@ export default function CompareScreen({ navigation }) {
             <EmptyState
               icon="grid"
               title="Choose your looks"
-              message={`Pick up to ${MAX_COLUMN_COUNT} LUTs below to see them side by side.`}
+              message={`Pick up to ${MAX_COLUMN_COUNT} LUTs from the strip below.`}
             />
           )}
           <MessageStack />

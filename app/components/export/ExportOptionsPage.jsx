@@ -37,7 +37,7 @@ export default function ExportOptionsPage({ sheetRequest }) {
         <>
           {availableByteCount < requiredByteCount && (
             <InlineWarning
-              text={`Storage is low. This export needs about ${formatByteCount(requiredByteCount)}, and ${formatByteCount(availableByteCount)} is free.`}
+              text={`Storage is low: ${formatByteCount(availableByteCount)} free. Make room for about ${formatByteCount(requiredByteCount)} before you export.`}
             />
           )}
           {options.destination === "library" && <AccessWarning />}

@@ -23,7 +23,7 @@ import StorageSection from "./StorageSection";
 
 const PROXY_OPTIONS = PROXY_SIZES.map((size) => ({ value: size, label: String(size) }));
 const PROXY_FOOTNOTE =
-  "Thumbnails are drawn from a small copy of each photo. Exports always use the original.";
+  "Thumbnails are drawn from a small copy of each photo. Exports keep their full resolution.";
 
 export default function PreferencesScreen({ navigation }) {
   const runtime = useRuntime();

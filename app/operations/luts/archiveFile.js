@@ -1,4 +1,4 @@
-import { assertNotAborted } from "../../rendering/assertNotAborted";
+import { assertNotAborted } from "../../utils/async/assertNotAborted";
 import { readZipEntry } from "../../utils/zip/readZipEntry";
 
 /**

@@ -1,4 +1,4 @@
-import { assertNotAborted } from "../../rendering/assertNotAborted";
+import { assertNotAborted } from "../../utils/async/assertNotAborted";
 import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { CodedError } from "../../utils/CodedError";
 import { createId } from "../../utils/createId";
