@@ -32,6 +32,8 @@ const transformConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {

@@ -20,6 +20,7 @@ export default function SheetPage({ title, subtitle, footer, children }) {
       {children && (
         <ScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

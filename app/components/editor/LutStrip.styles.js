@@ -7,7 +7,7 @@ export default StyleSheet.create({
   list: { flex: 1 },
   content: { paddingLeft: spacing.lg - CARD_MARGIN },
   gridButton: {
-    width: sizes.touchTarget + spacing.sm,
+    width: sizes.touchTarget + spacing.md,
     height: FRAME_HEIGHT,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,

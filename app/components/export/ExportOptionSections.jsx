@@ -32,6 +32,11 @@ export default function ExportOptionSections({ options, isHeicSupported, onChang
           value={options.maxSize}
           onChange={(maxSize) => onChange({ maxSize })}
         />
+        <ToggleRow
+          label="Include location"
+          isOn={options.includeLocation}
+          onChange={(includeLocation) => onChange({ includeLocation })}
+        />
       </Section>
       <Section>
         <SegmentedRow
@@ -45,11 +50,6 @@ export default function ExportOptionSections({ options, isHeicSupported, onChang
           isOn={isForLibrary && options.saveToAlbum}
           isDisabled={!isForLibrary}
           onChange={(saveToAlbum) => onChange({ saveToAlbum })}
-        />
-        <ToggleRow
-          label="Include location"
-          isOn={options.includeLocation}
-          onChange={(includeLocation) => onChange({ includeLocation })}
         />
       </Section>
     </>

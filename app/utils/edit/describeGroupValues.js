@@ -1,6 +1,8 @@
 import { getAdjustment, getGroupAdjustments } from "./adjustments";
 import { formatRangeValue } from "./rangeValues";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** Describes one group of `values` in a line: "Daylight Print · 80%", "Exposure +0.50 EV". */
 export function describeGroupValues(groupKey, values, lut) {
   if (groupKey === "look") return describeLook(values, lut);
@@ -9,7 +11,9 @@ export function describeGroupValues(groupKey, values, lut) {
     .map(
       (adjustment) => `${adjustment.label} ${formatRangeValue(values[adjustment.key], adjustment)}`,
     );
-  return descriptions.join(" · ") || "No adjustments";
+  return (
+    descriptions.map((text) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ") || "No adjustments"
+  );
 }
 
 function describeLook({ lutId, intensity }, lut) {
