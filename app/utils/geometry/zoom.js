@@ -13,7 +13,7 @@
 
 export const UNZOOMED = { scale: 1, x: 0, y: 0 };
 export const DOUBLE_TAP_SCALE = 2;
-export const MAX_SCALE = 8;
+const MAX_SCALE = 8;
 
 /** Centers an axis on which the photo is smaller than the box, and otherwise leaves no margin. */
 function clampOffset(offset, photoStart, photoLength, boxLength) {

@@ -27,14 +27,6 @@ async function chooseFiles(page, files) {
   await getPicker(page).getByLabel("Choose from computer").setInputFiles(inputs);
 }
 
-/** Chooses the samples in `names` in the open picker, or all of them. */
-async function chooseSamples(page, names) {
-  const picker = getPicker(page);
-  if (!names) await getButton(picker, "Select all").tap();
-  for (const name of names ?? []) await picker.getByRole("checkbox", { name }).tap();
-  await getButton(picker, "Add").tap();
-}
-
 /** Writes a directory that is deleted when `page` closes. A file's `name` may hold slashes. */
 function writeTemporaryDirectory(page, { name, files }) {
   const parentPath = fs.mkdtempSync(path.join(os.tmpdir(), "printlight-"));
@@ -82,10 +74,7 @@ function sendShare(page, files) {
 
 module.exports = {
   addPhotos,
-  chooseFiles,
-  chooseSamples,
   getButton,
-  getPicker,
   importLutDirectory,
   importLutFiles,
   sendShare,

@@ -80,4 +80,4 @@ async function setSlider(page, label, value) {
   await dragTouch(page, slider, { deltaX, stepCount: 3 });
 }
 
-module.exports = { dragTouch, holdTouch, moveFingers, pinchTouch, setSlider, tapTouch };
+module.exports = { dragTouch, holdTouch, pinchTouch, setSlider, tapTouch };
