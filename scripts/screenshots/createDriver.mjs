@@ -9,6 +9,7 @@ const IMPORT_TIMEOUT_MS = 180_000;
 /** Returns what a scenario uses: its `page`, the test helpers, and the steps that scenarios share. */
 export function createDriver({ page, problems, photoPaths, textScale, outputDirectory }) {
   const launchApp = (parameters) => helpers.openApp(page, { textScale, ...parameters });
+  const tapButtons = (...names) => helpers.tapButtons(page, ...names);
   const getTile = (index) => page.getByRole("button", { name: path.basename(photoPaths[index]) });
 
   /** Saves the screen once two successive frames are equal, that is, when its thumbnails are drawn. */
@@ -22,10 +23,6 @@ export function createDriver({ page, problems, photoPaths, textScale, outputDire
     }
     mkdirSync(outputDirectory, { recursive: true });
     writeFileSync(path.join(outputDirectory, `${stateName}.png`), current);
-  }
-
-  async function tapButtons(...names) {
-    for (const name of names) await helpers.getButton(page, name).tap();
   }
 
   /** Launches the app and imports the first `maxCount` photos of PHOTO_DIRECTORY. */

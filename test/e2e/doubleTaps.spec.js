@@ -1,9 +1,9 @@
-import { expect, getButton, openApp, tapTouch, test } from "./helpers";
+import { expect, getButton, openApp, tapButtons, tapTouch, test } from "./helpers";
 
 /** Taps the buttons in `names` in order, and the last one twice. */
 async function tapLastButtonTwice(page, names) {
   await openApp(page, { photos: 2 });
-  for (const name of names.slice(0, -1)) await getButton(page, name).tap();
+  await tapButtons(page, ...names.slice(0, -1));
   await tapTouch(page, getButton(page, names.at(-1)), { tapCount: 2 });
 }
 

@@ -11,6 +11,7 @@ import {
   restartApp,
   sendShare,
   setSlider,
+  tapButtons,
   test,
 } from "./helpers";
 
@@ -26,8 +27,7 @@ test("settings are applied to all of 500 photos", async ({ page }) => {
   await page.getByText("500 of 500").waitFor();
   await patchStoredRecords(page, "editSettings", { 499: { rolloff: 60 } });
 
-  for (const name of ["Select", "Select all", "Apply settings", "Apply to 500 photos"])
-    await getButton(page, name).tap();
+  await tapButtons(page, "Select", "Select all", "Apply settings", "Apply to 500 photos");
 
   await expect(page.getByText("Applied to 500 photos")).toBeVisible();
   const records = await readStoredRecords(page, "editSettings");
@@ -44,7 +44,7 @@ test("a long press starts selection with that photo", async ({ page }) => {
 
 test("the back button closes a sheet before it leaves selection", async ({ page }) => {
   await openApp(page, { photos: 2, os: "android" });
-  for (const name of ["Select", "Select all", "Remove"]) await getButton(page, name).tap();
+  await tapButtons(page, "Select", "Select all", "Remove");
   await page.getByRole("dialog").waitFor();
 
   await pressBackButton(page);

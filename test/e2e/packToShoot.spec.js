@@ -4,13 +4,13 @@ import {
   createJpegFile,
   decodePixels,
   expect,
-  getButton,
   getPixel,
   importLutFiles,
   listSavedFiles,
   openApp,
   readSavedFile,
   readStoredRecords,
+  tapButtons,
   test,
 } from "./helpers";
 import { createZipFile } from "./helpers/library";
@@ -28,10 +28,6 @@ function createPack() {
     createZipFile("Volume 1.zip", [...fillers.slice(0, 149), warmLut]),
     createZipFile("Volume 2.zip", [...fillers.slice(149), createCubeFile({ name: "Slate.cube" })]),
   ]);
-}
-
-async function tapButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).tap();
 }
 
 test("a purchased pack of 300 LUTs becomes an evenly graded, exported shoot", async ({ page }) => {

@@ -1,6 +1,7 @@
 import Slider from "@react-native-community/slider";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
+import { getButton, pressButton, pressControl } from "../../../test/helpers/controls";
 import { renderApp } from "../../../test/helpers/renderApp";
 import { addPhotos, launchRuntime } from "../../../test/helpers/runtimeFixture";
 import EditorToolbar from "./EditorToolbar";
@@ -8,9 +9,6 @@ import PreviewCanvas from "./PreviewCanvas";
 
 let services;
 
-const getButton = (name) => screen.getByRole("button", { name });
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const emitSliderEvent = (name, value) =>
   act(async () => screen.UNSAFE_getByType(Slider).props[name](value));
 
@@ -32,7 +30,7 @@ test("Try again recovers from a decode failure", async () => {
     .mockRejectedValueOnce({ code: "ERR_PHOTO_DECODE" });
   await openEditor();
   await screen.findByText("This photo can’t be opened");
-  await pressControl("button", "Try again");
+  await pressButton("Try again");
   await screen.findByRole("img", { busy: false });
   expect(screen.queryByText("This photo can’t be opened")).toBeNull();
 });
@@ -58,15 +56,15 @@ describe("with a photo open", () => {
 
   test("Paste is disabled until settings are copied", async () => {
     expect(getButton("Paste settings")).toBeDisabled();
-    await pressControl("button", "Copy settings");
+    await pressButton("Copy settings");
     expect(getButton("Paste settings")).toBeEnabled();
   });
 
   test("Undo reverts a Reset", async () => {
     await pressControl("radio", "Daylight Print");
-    await pressControl("button", "Reset");
+    await pressButton("Reset");
     expect(screen.getByRole("radio", { name: "None" })).toBeChecked();
-    await pressControl("button", "Undo");
+    await pressButton("Undo");
     expect(screen.getByRole("radio", { name: "Daylight Print" })).toBeChecked();
   });
 
@@ -77,7 +75,7 @@ describe("with a photo open", () => {
   });
 
   test("the back button closes the LUT grid", async () => {
-    await pressControl("button", "Show all LUTs");
+    await pressButton("Show all LUTs");
     await act(async () => services.system.pressBackButton());
     expect(getButton("Show all LUTs")).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
+import { getButton, pressButton } from "../../../test/helpers/controls";
 import {
   exportAllPhotos,
   interceptEncodes,
@@ -9,9 +10,6 @@ import { addPhotos, launchRuntime } from "../../../test/helpers/runtimeFixture";
 import App from "../../App";
 import { setAllSelected } from "../../operations/photos/selection";
 import { CodedError } from "../../utils/CodedError";
-
-const getButton = (name) => screen.getByRole("button", { name });
-const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 
 /** Restarts the app, which opens the sheet of its stored job. Returns the new services. */
 async function renderStoredJob({ device }) {

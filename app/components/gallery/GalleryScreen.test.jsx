@@ -1,10 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
+import { getButton, pressButton } from "../../../test/helpers/controls";
 import { renderApp } from "../../../test/helpers/renderApp";
 import { addPhotos, launchRuntime } from "../../../test/helpers/runtimeFixture";
-
-const getButton = (name) => screen.getByRole("button", { name });
-const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 
 async function renderGallery() {
   const runtime = await launchRuntime();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
+import { pressButton, pressControl } from "../../../test/helpers/controls";
 import {
   createCubeContents,
   getImportedLuts,
@@ -16,19 +17,16 @@ jest.mock("../common/Thumbnail", () => () => null);
 let device;
 let services;
 
-const pressControl = (name, role = "button") =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-
 function getListedNames() {
   const rows = screen.queryAllByLabelText(/, [13]D · /);
   return rows.map((row) => row.props.accessibilityLabel.split(",")[0]).sort();
 }
 
 async function renameWarmLut(name) {
-  await pressControl(/^Warm,/);
-  await pressControl("Rename");
+  await pressButton(/^Warm,/);
+  await pressButton("Rename");
   fireEvent.changeText(screen.getByLabelText("Name"), name);
-  await pressControl("Save");
+  await pressButton("Save");
 }
 
 beforeEach(async () => {
@@ -39,7 +37,7 @@ beforeEach(async () => {
   await saveEditValues(runtime, { [photo.settingsId]: { lutId: getImportedLuts(runtime)[0].id } });
   device = runtime.device;
   services = await renderApp(createFakeServices(device));
-  await pressControl("LUT library");
+  await pressButton("LUT library");
 });
 
 test("a new name appears in the list", async () => {
@@ -54,8 +52,8 @@ test("a name in use is refused beside the field, which keeps its text", async ()
 });
 
 test("Delete says how many photos use the LUT", async () => {
-  await pressControl(/^Warm,/);
-  await pressControl("Delete");
+  await pressButton(/^Warm,/);
+  await pressButton("Delete");
   expect(screen.getByText(/1 photo uses it/)).toBeOnTheScreen();
 });
 
@@ -63,47 +61,47 @@ test.each([
   ["Film", ["Café", "Dusk"]],
   ["Recent", ["Warm"]],
 ])("the filter %s lists %j", async (filterName, expected) => {
-  await pressControl(filterName, "radio");
+  await pressControl("radio", filterName);
   expect(getListedNames()).toEqual(expected);
 });
 
 test("a starred LUT is listed under Favourites", async () => {
-  await pressControl("Favourite Dusk");
-  await pressControl("Favourites", "radio");
+  await pressButton("Favourite Dusk");
+  await pressControl("radio", "Favourites");
   expect(getListedNames()).toEqual(["Dusk"]);
 });
 
 test("search covers the whole library whatever the filter", async () => {
-  await pressControl("Recent", "radio");
-  await pressControl("Search LUTs");
+  await pressControl("radio", "Recent");
+  await pressButton("Search LUTs");
   await act(async () => fireEvent.changeText(screen.getByLabelText("Search LUTs"), "CAFE"));
   expect(getListedNames()).toEqual(["Café"]);
 });
 
 test("deleting the filtered pack returns to the remaining LUTs", async () => {
-  await pressControl("Film", "radio");
-  await pressControl("Options for Film");
-  await pressControl("Delete pack…");
-  await pressControl("Delete pack");
+  await pressControl("radio", "Film");
+  await pressButton("Options for Film");
+  await pressButton("Delete pack…");
+  await pressButton("Delete pack");
   expect(getListedNames()).toEqual(["Daylight Print", "Warm"]);
 });
 
 test("an input space chosen by hand is applied and stored", async () => {
-  await pressControl(/^Warm,/);
-  await pressControl(/^Made for/);
-  await pressControl("LogC3", "radio");
+  await pressButton(/^Warm,/);
+  await pressButton(/^Made for/);
+  await pressControl("radio", "LogC3");
   expect(getImportedLuts(await launchRuntime(device))[0].inputSpace).toBe("logc3");
 });
 
 test("a pack's switch adapts only its log LUTs", async () => {
-  await pressControl("Options for Film");
-  await pressControl("Adapt for photos", "switch");
+  await pressButton("Options for Film");
+  await pressControl("switch", "Adapt for photos");
   const luts = getImportedLuts(await launchRuntime(device));
   expect(luts.map((lut) => lut.inputSpace)).toEqual(["srgb", "srgb", "v-log"]);
 });
 
 test("a picker failure is explained", async () => {
   services.lutPicker.pickFiles.mockRejectedValue(new Error("not downloaded"));
-  await pressControl("Import files");
+  await pressButton("Import files");
   expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
 });

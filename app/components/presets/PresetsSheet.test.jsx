@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { pressButton } from "../../../test/helpers/controls";
 import { addPhotos, launchRuntime } from "../../../test/helpers/runtimeFixture";
 import { RuntimeContext } from "../../context/RuntimeContext";
 import { savePreset } from "../../operations/presets/presetCommands";
@@ -19,8 +20,6 @@ beforeEach(async () => {
   await screen.findByTestId("thumbnail");
 });
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const getPresetNames = () => runtime.database.presets.getAll().map((preset) => preset.name);
 
 async function submitName(name) {

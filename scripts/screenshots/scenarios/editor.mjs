@@ -74,7 +74,15 @@ export default {
     await captureState("information");
   },
 
-  async presets({ page, launchWithPhotos, captureState, tapButtons, getTile, patchStoredRecords }) {
+  async presets({
+    page,
+    launchWithPhotos,
+    captureState,
+    tapButtons,
+    getTile,
+    patchStoredRecords,
+    readStoredRecords,
+  }) {
     await launchWithPhotos(3, { luts: 4 });
     await getTile(0).tap();
     await tapButtons("Presets");
@@ -91,9 +99,7 @@ export default {
       await tapButtons("Save");
     }
     await page.getByText("Preset saved").last().waitFor();
-    const [, , { values }] = await page.evaluate(() =>
-      window.printlightDev.readStoredRecords("presets"),
-    );
+    const [, , { values }] = await readStoredRecords(page, "presets");
     await patchStoredRecords(page, "presets", {
       2: { values: { ...values, lutId: "deleted", rolloff: 30 } },
     });

@@ -14,6 +14,10 @@ function getButton(page, name) {
   return page.getByRole("button", { name, exact: true }).last();
 }
 
+async function tapButtons(page, ...names) {
+  for (const name of names) await getButton(page, name).tap();
+}
+
 function getPicker(page) {
   return page.getByRole("dialog", { name: "System picker" });
 }
@@ -78,4 +82,5 @@ module.exports = {
   importLutDirectory,
   importLutFiles,
   sendShare,
+  tapButtons,
 };
