@@ -8,7 +8,7 @@ import { useRuntime } from "./useRuntime";
  */
 export function useThumbnail({ photo, values, variant, isVisible }) {
   const { services, thumbnails } = useRuntime();
-  const lut = useRecord("luts", values.lutId) ?? null;
+  const lut = useRecord("luts", values.lutId);
   const thumbnail = { photo, values, lut, variant };
   const photoId = photo?.id ?? null;
   const targetUri = thumbnails.getThumbnailUri(thumbnail);

@@ -5,28 +5,25 @@ import {
   decodeBitmapHeader,
 } from "../utils/bitmap/bitmapHeader";
 import { CodedError } from "../utils/CodedError";
+import { withFileHandle } from "../utils/files/withFileHandle";
 import { createRasterImage } from "./images";
 
 /** Opens the BMP at `uri` and resolves to the result of `callback({ size, readRows })`. */
-export async function withBitmapReader(fileSystem, uri, callback) {
-  const reader = await fileSystem.openReader(uri);
-
-  async function readExactly(offset, length) {
+export function withBitmapReader(fileSystem, uri, callback) {
+  async function readExactly(reader, offset, length) {
     const bytes = await reader.read(offset, length);
     if (bytes.length === length) return bytes;
     const message = `Expected ${length} bytes at offset ${offset} of ${uri}, read ${bytes.length}`;
     throw new CodedError("ERR_PHOTO_DECODE", message);
   }
 
-  try {
-    const size = decodeBitmapHeader(await readExactly(0, BITMAP_HEADER_LENGTH));
+  return withFileHandle(fileSystem.openReader(uri), async (reader) => {
+    const size = decodeBitmapHeader(await readExactly(reader, 0, BITMAP_HEADER_LENGTH));
     const rowLength = size.width * BYTES_PER_PIXEL;
     const readRows = (firstRow, rowCount) =>
-      readExactly(BITMAP_HEADER_LENGTH + firstRow * rowLength, rowCount * rowLength);
-    return await callback({ size, readRows });
-  } finally {
-    await reader.close();
-  }
+      readExactly(reader, BITMAP_HEADER_LENGTH + firstRow * rowLength, rowCount * rowLength);
+    return callback({ size, readRows });
+  });
 }
 
 export function createBitmapImage(pixels, size) {

@@ -17,10 +17,10 @@ export function createRenderTarget(maxSize) {
     return surface;
   }
 
-  function readPixels({ x = 0, y = 0, width, height }) {
+  function readPixels({ width, height }) {
     const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
     const canvas = getSurface().getCanvas();
-    const pixels = canvas.readPixels(x, y, { width, height, ...format });
+    const pixels = canvas.readPixels(0, 0, { width, height, ...format });
     if (pixels === null) {
       throw new CodedError("ERR_RENDER", `readPixels failed for ${width} × ${height}`);
     }

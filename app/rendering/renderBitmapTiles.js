@@ -2,6 +2,7 @@ import { waitForAll } from "../utils/async/waitForAll";
 import { yieldToEventLoop } from "../utils/async/yieldToEventLoop";
 import { encodeBitmapHeader } from "../utils/bitmap/bitmapHeader";
 import { setColumns, sliceColumns } from "../utils/bitmap/pixelColumns";
+import { withFileHandle } from "../utils/files/withFileHandle";
 import { getTileGrid } from "../utils/geometry/tiles";
 import { assertNotAborted } from "../utils/async/assertNotAborted";
 import { createBitmapImage, withBitmapReader } from "./bitmapFile";
@@ -56,12 +57,9 @@ async function writeStrips(job, writer) {
  * Nothing else may draw on `tileTarget` until the result settles.
  */
 export function renderBitmapTiles({ fileSystem, inputUri, outputUri, ...job }) {
-  return withBitmapReader(fileSystem, inputUri, async (bitmap) => {
-    const writer = await fileSystem.openWriter(outputUri);
-    try {
-      await writeStrips({ ...job, bitmap }, writer);
-    } finally {
-      await writer.close();
-    }
-  });
+  return withBitmapReader(fileSystem, inputUri, (bitmap) =>
+    withFileHandle(fileSystem.openWriter(outputUri), (writer) =>
+      writeStrips({ ...job, bitmap }, writer),
+    ),
+  );
 }

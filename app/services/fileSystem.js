@@ -3,6 +3,7 @@
 
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { CodedError } from "../utils/CodedError";
+import { withFileHandle } from "../utils/files/withFileHandle";
 import { getEntryName, isContentUri, joinUri } from "./fileUris";
 
 /** `bytes()` holds a file twice in Android's Java heap, whose limit can be under 256 MB. */
@@ -51,17 +52,14 @@ export async function readBytes(uri) {
   return file.size > MAX_SINGLE_READ_LENGTH ? readInChunks(uri) : file.bytes();
 }
 
-async function readInChunks(uri) {
-  const reader = await openReader(uri);
-  try {
+function readInChunks(uri) {
+  return withFileHandle(openReader(uri), async (reader) => {
     const bytes = new Uint8Array(reader.size);
     for (let offset = 0; offset < bytes.length; offset += MAX_SINGLE_READ_LENGTH) {
       bytes.set(await reader.read(offset, MAX_SINGLE_READ_LENGTH), offset);
     }
     return bytes;
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
 /** Writes a Uint8Array. The write is not atomic. */

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { CodedError } from "../utils/CodedError";
+import { withFileHandle } from "../utils/files/withFileHandle";
 import { deleteEntry, moveFile, openReader } from "./fileSystem";
 
 const END_OF_IMAGE_MARKER = [0xff, 0xd9];
@@ -22,15 +23,12 @@ async function saveToCache(bitmapUri, quality) {
   }
 }
 
-async function hasEndMarker(uri) {
-  const reader = await openReader(uri);
-  try {
+function hasEndMarker(uri) {
+  return withFileHandle(openReader(uri), async (reader) => {
     const { length } = END_OF_IMAGE_MARKER;
     const lastBytes = await reader.read(Math.max(0, reader.size - length), length);
     return END_OF_IMAGE_MARKER.every((byte, index) => lastBytes[index] === byte);
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
 /**

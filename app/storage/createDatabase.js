@@ -1,3 +1,4 @@
+import { compareLuts } from "../utils/lut/compareLuts";
 import {
   editSettingsSchema,
   exportJobSchema,
@@ -26,7 +27,7 @@ export function createDatabase({ storage, fileSystem }, onWriteResult) {
       ...getOptions("luts", lutSchema),
       fileSystem,
       pathField: "filePath",
-      compareRecords: (first, second) => first.sortIndex - second.sortIndex,
+      compareRecords: compareLuts,
     }),
     editSettings: createCollection(getOptions("editSettings", editSettingsSchema)),
     presets: createCollection(getOptions("presets", presetSchema)),

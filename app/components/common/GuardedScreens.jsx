@@ -1,6 +1,5 @@
-import { useStore } from "zustand";
 import { useGalleryState } from "../../hooks/gallery/useGalleryState";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useIsSheetOpen } from "../../hooks/useIsSheetOpen";
 import DoubleTapGuard from "./DoubleTapGuard";
 
 /**
@@ -9,7 +8,7 @@ import DoubleTapGuard from "./DoubleTapGuard";
  */
 export default function GuardedScreens({ routeIndex, children }) {
   const isSelecting = useGalleryState((state) => state.isSelecting);
-  const isCovered = useStore(useRuntime().sheets.store, (state) => state.openCount > 0);
+  const isCovered = useIsSheetOpen();
   return (
     <>
       {children}

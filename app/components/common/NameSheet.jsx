@@ -15,15 +15,7 @@ import TextField from "./TextField";
  * Asks for a name that is not among `existingNames`. Saving closes the sheet and then calls
  * `onSubmit(name)`. The backdrop does not dismiss it, so a tap beside the keyboard loses no text.
  */
-export default function NameSheet({
-  title,
-  subtitle,
-  label = "Name",
-  initialName = "",
-  existingNames,
-  onSubmit,
-  onClose,
-}) {
+export default function NameSheet({ title, initialName = "", existingNames, onSubmit, onClose }) {
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const name = normalizeName(text);
@@ -46,13 +38,13 @@ export default function NameSheet({
   );
 
   return (
-    <Sheet title={title} subtitle={subtitle} footer={footer}>
+    <Sheet title={title} footer={footer}>
       <View style={styles.field}>
         <AppText variant="section" color="textSecondary" style={styles.inset}>
-          {label}
+          Name
         </AppText>
         <TextField
-          aria-label={label}
+          aria-label="Name"
           autoFocus
           selectTextOnFocus
           autoCapitalize="words"

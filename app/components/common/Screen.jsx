@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStore } from "zustand";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useIsSheetOpen } from "../../hooks/useIsSheetOpen";
 import styles from "./Screen.styles";
 
 /**
@@ -10,7 +9,7 @@ import styles from "./Screen.styles";
  */
 export default function Screen({ children }) {
   const insets = useSafeAreaInsets();
-  const isCovered = useStore(useRuntime().sheets.store, (state) => state.openCount > 0);
+  const isCovered = useIsSheetOpen();
   return (
     <View
       aria-hidden={isCovered}

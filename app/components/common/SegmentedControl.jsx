@@ -5,14 +5,7 @@ import styles from "./SegmentedControl.styles";
 import Touchable from "./Touchable";
 
 /** `options` are `{ value, label, isDisabled }`. `label` names the group for screen readers. */
-export default function SegmentedControl({
-  label,
-  options,
-  value,
-  onChange,
-  isStretched = false,
-  style,
-}) {
+export default function SegmentedControl({ label, options, value, onChange, isStretched = false }) {
   const { haptics } = useRuntime().services;
 
   function selectOption(option) {
@@ -22,7 +15,7 @@ export default function SegmentedControl({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.control}>
       <View style={styles.outline} />
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -1,9 +1,9 @@
 import Row from "./Row";
 import SegmentedControl from "./SegmentedControl";
 
-export default function SegmentedRow({ icon, label, description, ...controlProps }) {
+export default function SegmentedRow({ label, description, ...controlProps }) {
   return (
-    <Row icon={icon} label={label} description={description}>
+    <Row label={label} description={description}>
       <SegmentedControl label={label} {...controlProps} />
     </Row>
   );

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { compareLuts } from "../../utils/lut/compareLuts";
 import { FAVORITES_FILTER, RECENT_FILTER } from "../../utils/lut/lutFilters";
 import { useRuntime } from "../useRuntime";
 
@@ -6,7 +7,7 @@ export const MAX_COLUMN_COUNT = 4;
 
 /** Favorites when there are enough to compare; otherwise recent and other LUTs, then None. */
 function listInitialLutIds(records) {
-  const luts = [...records].sort((first, second) => first.sortIndex - second.sortIndex);
+  const luts = [...records].sort(compareLuts);
   const favorites = FAVORITES_FILTER.selectLuts(luts);
   const candidates =
     favorites.length > 1 ? favorites : [...favorites, ...RECENT_FILTER.selectLuts(luts), ...luts];

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 import { selectLutFilter } from "../../operations/luts/libraryView";
 import { recordLutUsage } from "../../operations/luts/recordLutUsage";
+import { compareLuts } from "../../utils/lut/compareLuts";
 import { ALL_FILTER, listLutFilters } from "../../utils/lut/lutFilters";
 import { searchLuts } from "../../utils/lut/searchLuts";
 import { useRecords } from "../useRecords";
@@ -24,10 +25,7 @@ export function useLutBrowser() {
     recordLutUsage(runtime);
   }, [runtime]);
 
-  const allLuts = useMemo(
-    () => [...records].sort((first, second) => first.sortIndex - second.sortIndex),
-    [records],
-  );
+  const allLuts = useMemo(() => [...records].sort(compareLuts), [records]);
   const filters = useMemo(() => listLutFilters(allLuts), [allLuts]);
   const hasImportedLuts = allLuts.some((lut) => !lut.isBuiltIn);
   const query = hasImportedLuts ? typedQuery : null;

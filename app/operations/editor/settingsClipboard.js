@@ -1,4 +1,5 @@
 import { pickEditValues } from "../../utils/edit/editValues";
+import { hasDeletedLut } from "../edits/hasDeletedLut";
 import { commitEdit } from "./editHistory";
 
 export function copySettings({ database, editor, messages }, settingsId) {
@@ -8,8 +9,7 @@ export function copySettings({ database, editor, messages }, settingsId) {
 
 export function pasteSettings(runtime, settingsId) {
   const { copiedValues } = runtime.editor.store.getState();
-  const isLutDeleted =
-    copiedValues.lutId !== null && !runtime.database.luts.get(copiedValues.lutId);
+  const isLutDeleted = hasDeletedLut(runtime, copiedValues);
   commitEdit(runtime, settingsId, copiedValues);
   runtime.messages.showConfirmation(
     isLutDeleted ? "Pasted without the deleted LUT" : "Settings pasted",

@@ -1,9 +1,10 @@
+import { clearLutIds } from "../edits/clearLutIds";
 import { createEditSettings } from "../edits/createEditSettings";
-import { saveEditValues } from "../edits/saveEditValues";
+import { hasDeletedLut } from "../edits/hasDeletedLut";
 
 /** Restores the references between collections, which are written one key at a time. */
 export async function repairEditSettings(runtime) {
-  const { photos, editSettings, luts } = runtime.database;
+  const { photos, editSettings } = runtime.database;
 
   const photosWithoutSettings = photos
     .getAll()
@@ -15,11 +16,6 @@ export async function repairEditSettings(runtime) {
   const orphans = editSettings.getAll().filter(({ id }) => !referencedIds.has(id));
   if (orphans.length > 0) await editSettings.remove(orphans.map(({ id }) => id));
 
-  const withUnknownLut = editSettings.getAll().filter(({ lutId }) => lutId && !luts.get(lutId));
-  if (withUnknownLut.length > 0) {
-    await saveEditValues(
-      runtime,
-      Object.fromEntries(withUnknownLut.map(({ id }) => [id, { lutId: null }])),
-    );
-  }
+  const withUnknownLut = editSettings.getAll().filter((edit) => hasDeletedLut(runtime, edit));
+  if (withUnknownLut.length > 0) await clearLutIds(runtime, withUnknownLut);
 }

@@ -1,4 +1,5 @@
 import { assertNotAborted } from "../../utils/async/assertNotAborted";
+import { withFileHandle } from "../../utils/files/withFileHandle";
 import { readZipEntry } from "../../utils/zip/readZipEntry";
 
 /**
@@ -7,30 +8,24 @@ import { readZipEntry } from "../../utils/zip/readZipEntry";
  */
 
 /** Calls `callback` with a reader of the archive's own bytes. */
-export async function withArchiveReader(fileSystem, { uri, offset = 0, size }, callback) {
-  const reader = await fileSystem.openReader(uri);
-  const archiveSize = size ?? reader.size;
-  try {
-    return await callback({
+export function withArchiveReader(fileSystem, { uri, offset = 0, size }, callback) {
+  return withFileHandle(fileSystem.openReader(uri), (reader) => {
+    const archiveSize = size ?? reader.size;
+    return callback({
       size: archiveSize,
       read: (start, length) => reader.read(offset + start, Math.min(length, archiveSize - start)),
     });
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
-export async function extractEntry({ fileSystem, signal }, { archive, entry, outputUri }) {
-  const writer = await fileSystem.openWriter(outputUri);
-  function writeChunk(bytes) {
-    assertNotAborted(signal);
-    return writer.write(bytes);
-  }
-  try {
-    await withArchiveReader(fileSystem, archive, (reader) =>
+export function extractEntry({ fileSystem, signal }, { archive, entry, outputUri }) {
+  return withFileHandle(fileSystem.openWriter(outputUri), (writer) => {
+    function writeChunk(bytes) {
+      assertNotAborted(signal);
+      return writer.write(bytes);
+    }
+    return withArchiveReader(fileSystem, archive, (reader) =>
       readZipEntry(reader, entry, writeChunk),
     );
-  } finally {
-    await writer.close();
-  }
+  });
 }

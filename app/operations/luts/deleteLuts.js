@@ -1,6 +1,6 @@
 import { createTimeSlicer } from "../../utils/async/createTimeSlicer";
 import { formatCount } from "../../utils/text/formatCount";
-import { saveEditValues } from "../edits/saveEditValues";
+import { clearLutIds } from "../edits/clearLutIds";
 
 /** Returns the EditSettings, one for each photo, that use any of `luts`. */
 export function listEditsUsingLuts({ database }, luts) {
@@ -18,7 +18,7 @@ export async function deleteLuts(runtime, candidates) {
   const edits = listEditsUsingLuts(runtime, luts);
   const summary = `${formatCount(luts.length, "LUT")} deleted`;
   if (edits.length > 0) {
-    await saveEditValues(runtime, Object.fromEntries(edits.map(({ id }) => [id, { lutId: null }])));
+    await clearLutIds(runtime, edits);
     const subject = formatCount(edits.length, "photo now has", "photos now have");
     messages.showAlert(`${summary}. ${subject} no LUT.`);
   } else {

@@ -1,6 +1,7 @@
 import { createId } from "../../utils/createId";
 import { pickEditValues } from "../../utils/edit/editValues";
 import { commitEdit } from "../editor/editHistory";
+import { hasDeletedLut } from "../edits/hasDeletedLut";
 
 export const MAX_PRESET_COUNT = 100;
 
@@ -27,7 +28,7 @@ export function deletePreset({ database }, presetId) {
 
 /** Applies `preset` in the editor, as one undo step. */
 export function applyPreset(runtime, settingsId, { values }) {
-  const isLutDeleted = values.lutId !== null && !runtime.database.luts.get(values.lutId);
+  const isLutDeleted = hasDeletedLut(runtime, values);
   commitEdit(runtime, settingsId, values);
   runtime.messages.showConfirmation(
     isLutDeleted ? "Applied without the deleted LUT" : "Preset applied",

@@ -2,7 +2,6 @@ import { BYTES_PER_PIXEL } from "./bitmapHeader";
 
 /** Returns `columnCount` columns of `pixels`, an image `width` wide, starting at `firstColumn`. */
 export function sliceColumns(pixels, width, firstColumn, columnCount) {
-  if (columnCount === width) return pixels;
   const rowCount = pixels.length / (width * BYTES_PER_PIXEL);
   const rowLength = columnCount * BYTES_PER_PIXEL;
   const columns = new Uint8Array(rowCount * rowLength);

@@ -1,5 +1,6 @@
 import { ALBUM_NAME } from "../session/options";
 import { formatCount } from "../text/formatCount";
+import { formatNameList } from "../text/formatNameList";
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -34,17 +35,12 @@ function getNotes({ withoutAlbumCount, incompleteMetadataNames }) {
     });
   }
   if (incompleteMetadataNames.length > 0) {
+    const nameList = formatNameList(incompleteMetadataNames, MAX_LISTED_NAME_COUNT);
     notes.push({
       icon: "document-text",
       label: "Some metadata couldn’t be kept",
-      description: `It was damaged or too large in ${formatNames(incompleteMetadataNames)}.`,
+      description: `It was damaged or too large in ${nameList}.`,
     });
   }
   return notes;
-}
-
-function formatNames(names) {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(", ");
-  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
 }

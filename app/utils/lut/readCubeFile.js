@@ -1,4 +1,5 @@
 import { createTimeSlicer } from "../async/createTimeSlicer";
+import { withFileHandle } from "../files/withFileHandle";
 import { createCubeParser } from "./createCubeParser";
 import { CubeError } from "./CubeError";
 import { MAX_CUBE_BYTE_COUNT, MAX_CUBE_MEGABYTES } from "./lutLimits";
@@ -13,9 +14,8 @@ export function assertCubeByteCount(byteCount) {
 }
 
 /** Like decodeCube for the file at `uri`, without blocking the interface or holding the whole text. */
-export async function readCubeFile(fileSystem, uri) {
-  const reader = await fileSystem.openReader(uri);
-  try {
+export function readCubeFile(fileSystem, uri) {
+  return withFileHandle(fileSystem.openReader(uri), async (reader) => {
     assertCubeByteCount(reader.size);
     const parser = createCubeParser();
     const decoder = new TextDecoder();
@@ -27,7 +27,5 @@ export async function readCubeFile(fileSystem, uri) {
       await yieldWhenDue();
     }
     return parser.finish();
-  } finally {
-    await reader.close();
-  }
+  });
 }

@@ -1,4 +1,5 @@
 import { CodedError } from "../CodedError";
+import { withFileHandle } from "../files/withFileHandle";
 import { detectPhotoFormat } from "./detectPhotoFormat";
 import { readPhotoTags } from "./readPhotoTags";
 
@@ -7,8 +8,9 @@ const HEADER_LENGTH = 256 * 1024;
 
 /** Reads what import needs to know about the photo at `uri` before it is decoded. */
 export async function inspectPhotoFile(fileSystem, { uri, name }) {
-  const reader = await fileSystem.openReader(uri);
-  const header = await reader.read(0, HEADER_LENGTH).finally(() => reader.close());
+  const header = await withFileHandle(fileSystem.openReader(uri), (reader) =>
+    reader.read(0, HEADER_LENGTH),
+  );
   if (header.length === 0) throw new CodedError("ERR_PHOTO_EMPTY", `Empty file at uri ${uri}`);
 
   const fileType = detectPhotoFormat(header, name);
